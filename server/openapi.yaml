@@ -243,7 +243,7 @@ paths:
       description: |-
         Create or replace a photo: a JPEG of at most 10 MiB and 52 megapixels.
 
-        `id` is a lowercase UUID, scoped to the account. An account stores at most 10,000 photos
+        `id` is scoped to the account. An account stores at most 10,000 photos
         and, by default, 2 GiB.
       parameters:
       - in: path
@@ -858,45 +858,6 @@ components:
       required:
       - entitlement
       - tokens
-    SocketAuthenticateMessage:
-      description: The client's first and only message.
-      type: object
-      properties:
-        type:
-          $ref: '#/components/schemas/SocketAuthenticateMessageType'
-        accessToken:
-          type: string
-      required:
-      - type
-      - accessToken
-    SocketAuthenticateMessageType:
-      type: string
-      enum:
-      - authenticate
-    SocketCloseCode:
-      description: '4400: invalid_message, 4401: not_authenticated, 4408: authentication_timeout,
-        4410: account_deleted'
-      type: integer
-      enum:
-      - 4400
-      - 4401
-      - 4408
-      - 4410
-    SocketEntitlementMessage:
-      description: Sent by the server after authentication and after every change.
-      type: object
-      properties:
-        type:
-          $ref: '#/components/schemas/SocketEntitlementMessageType'
-        entitlement:
-          $ref: '#/components/schemas/Entitlement'
-      required:
-      - type
-      - entitlement
-    SocketEntitlementMessageType:
-      type: string
-      enum:
-      - entitlement
     TempUnit:
       enum:
       - C
@@ -923,6 +884,41 @@ components:
       required:
       - accessToken
       - refreshToken
+    SocketAuthenticateMessage:
+      description: The client's first and only message.
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - authenticate
+        accessToken:
+          type: string
+      required:
+      - type
+      - accessToken
+    SocketEntitlementMessage:
+      description: Sent by the server after authentication and after every change.
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - entitlement
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+      required:
+      - type
+      - entitlement
+    SocketCloseCode:
+      description: '4400: invalid_message, 4401: not_authenticated, 4408: authentication_timeout,
+        4410: account_deleted'
+      type: integer
+      enum:
+      - 4400
+      - 4401
+      - 4408
+      - 4410
   securitySchemes:
     accessToken:
       type: http

@@ -37,6 +37,12 @@ def create_missing_database(database_name: str) -> bool:
         return True
 
 
+def drop_database(database_name: str) -> None:
+    with connect_to_database("postgres") as maintenance:
+        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+        maintenance.execute(statement.format(sql.Identifier(database_name)))
+
+
 def delete_redis_keys(key_prefix: str) -> None:
     with Redis.from_url(settings.REDIS_URL) as client:
         for key in client.scan_iter(f"{key_prefix}:*"):

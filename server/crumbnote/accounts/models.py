@@ -8,8 +8,8 @@ from django.utils import timezone
 class Account(AbstractBaseUser):
     """A customer. A store receipt or a restore code opens it; it has no password."""
 
-    password = None
-    last_login = None  # type: ignore[assignment]
+    password = None  # type: ignore[assignment]
+    last_login = None
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     # Not unique: a purchase may name any address. See find_address_owner.

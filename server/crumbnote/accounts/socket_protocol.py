@@ -1,7 +1,4 @@
-"""The entitlement WebSocket's close codes and OpenAPI components.
-
-The settings import this module, so it must not import Django.
-"""
+"""The entitlement WebSocket's close codes and OpenAPI components."""
 
 from enum import IntEnum
 from typing import Any
@@ -39,3 +36,9 @@ SOCKET_SCHEMAS: dict[str, Any] = {
         "enum": [code.value for code in CloseCode],
     },
 }
+
+
+def add_socket_schemas(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """A drf-spectacular postprocessing hook; no HTTP operation refers to these components."""
+    result["components"]["schemas"].update(SOCKET_SCHEMAS)
+    return result

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 from rest_framework.request import Request
 
-from crumbnote.core.errors import ErrorCode
+from crumbnote.core.errors import ApiError, ErrorCode
 
 ERROR_CODES = [code.value for code in ErrorCode]
 
@@ -11,7 +11,10 @@ PlainSerializer = serializers.Serializer[Any]
 
 
 def parse_body(serializer_class: type[PlainSerializer], request: Request) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data)
+    try:
+        serializer = serializer_class(data=request.data)
+    except RecursionError as error:
+        raise ApiError(ErrorCode.INVALID_REQUEST, "The JSON is nested too deeply.") from error
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
 

@@ -43,7 +43,7 @@ class PhotoView(APIView):
     def put(self, request: Request, **path: UUID) -> Response:
         """Create or replace a photo: a JPEG of at most 10 MiB and 52 megapixels.
 
-        `id` is a lowercase UUID, scoped to the account. An account stores at most 10,000 photos
+        `id` is scoped to the account. An account stores at most 10,000 photos
         and, by default, 2 GiB.
         """
         account = get_pro_account(request)

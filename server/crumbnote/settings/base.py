@@ -5,8 +5,6 @@ from datetime import timedelta
 import environ
 from celery.schedules import crontab
 
-from crumbnote.accounts.socket_protocol import SOCKET_SCHEMAS
-
 env = environ.Env()
 
 MEBIBYTE = 1024 * 1024
@@ -119,7 +117,11 @@ SPECTACULAR_SETTINGS = {
         "RecipeCategory": "crumbnote.advisor.serializers.RECIPE_CATEGORIES",
         "TempUnit": "crumbnote.advisor.serializers.TEMP_UNITS",
     },
-    "APPEND_COMPONENTS": {"schemas": SOCKET_SCHEMAS},
+    "PATH_CONVERTER_OVERRIDES": {"any_case_uuid": {"type": "string", "format": "uuid"}},
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "crumbnote.accounts.socket_protocol.add_socket_schemas",
+    ],
 }
 
 # Accounts

@@ -1,0 +1,1 @@
+"""Tests against a uvicorn process and a Celery worker, over real sockets."""
