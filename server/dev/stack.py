@@ -35,19 +35,24 @@ def wait_until(get_result: Callable[[], T], timeout_seconds: float = 30) -> T:
     return result
 
 
-@contextmanager
-def run_dev_command(
+def start_dev_command(
     arguments: list[str], environment: dict[str, str], log_path: Path
-) -> Iterator[None]:
+) -> subprocess.Popen[bytes]:
     with log_path.open("ab") as log_file:
-        process = subprocess.Popen(
+        return subprocess.Popen(
             [sys.executable, "-m", "dev", *arguments],
             cwd=SERVER_DIRECTORY,
             env=os.environ | environment | {"PYTHONUNBUFFERED": "1"},
             stdout=log_file,
             stderr=log_file,
         )
-    with process:
+
+
+@contextmanager
+def run_dev_command(
+    arguments: list[str], environment: dict[str, str], log_path: Path
+) -> Iterator[None]:
+    with start_dev_command(arguments, environment, log_path) as process:
         try:
             yield
         finally:
