@@ -113,7 +113,16 @@ def test_new_request_replaces_the_code(request_code, confirm_code, code, monkeyp
     assert confirm_code(new_code).status_code == 200
 
 
-def test_code_does_not_open_another_address(request_code, confirm_code, code, other_account):
+def test_new_request_resets_the_attempts(request_code, confirm_code, code):
+    for _ in range(5):
+        confirm_code(get_wrong_code(code))
+
+    request_code()
+
+    assert confirm_code(extract_code(mail.outbox[-1].body)).status_code == 200
+
+
+def test_code_does_not_open_another_address(confirm_code, code, other_account):
     RestoreCode.objects.update(email=other_account.email)
 
     assert get_error(confirm_code(code, other_account.email)) == (400, "wrong_code")

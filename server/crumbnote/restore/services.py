@@ -23,8 +23,11 @@ def request_code(*, email: str, client_id: str) -> None:
     consume_limit(REQUESTS_PER_ADDRESS_HOURLY, email)
     consume_limit(REQUESTS_PER_ADDRESS_DAILY, email)
     expires_at = timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES)
-    restore_code, _ = RestoreCode.objects.update_or_create(
-        email=email, defaults={"code_hash": "", "attempt_count": 0, "expires_at": expires_at}
+    [restore_code] = RestoreCode.objects.bulk_create(
+        [RestoreCode(email=email, expires_at=expires_at)],
+        update_conflicts=True,
+        unique_fields=["email"],
+        update_fields=["code_hash", "attempt_count", "expires_at"],
     )
     send_restore_code.delay(restore_code.pk)
 
