@@ -1,0 +1,16 @@
+export type PhotoSize = 'full' | 'thumbnail';
+
+/** Photo files, addressed by `Photo.localUri`. Each photo is a JPEG and its thumbnail. */
+export interface PhotoStorage {
+  /** Re-encodes a camera or library image as an upright JPEG with no metadata, and stores it. */
+  importPhoto(sourceUri: string, localUri: string): Promise<void>;
+  /** Returns a URI that an image view can load, or null when the file is missing. */
+  resolveUri(localUri: string, size: PhotoSize): Promise<string | null>;
+  /** Returns the full-size JPEG, or null when the file is missing. */
+  readPhoto(localUri: string): Promise<ArrayBuffer | null>;
+  /** Stores a downloaded full-size JPEG and makes its thumbnail. */
+  writePhoto(localUri: string, jpegBytes: ArrayBuffer): Promise<void>;
+  /** Succeeds when the file is already missing. */
+  deletePhoto(localUri: string): Promise<void>;
+  deleteAllPhotos(): Promise<void>;
+}
