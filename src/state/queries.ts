@@ -1,0 +1,98 @@
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Database } from '@/db/database';
+import { t } from '@/i18n';
+
+import { useDatabase } from './appContext';
+import { showNotice } from './notice';
+
+/** The first element of a query key. A write reloads the mounted queries of its scope. */
+export type QueryScope = 'journal' | 'timers' | 'advisor' | 'backup' | 'photoFiles' | 'editor';
+export type ScopedQueryKey = [scope: QueryScope, ...parts: unknown[]];
+
+interface DatabaseQueryOptions {
+  /** Keeps the last result on screen while a changed key loads, as for a search. */
+  keepsPreviousData?: boolean;
+}
+
+export function createQueryClient(): QueryClient {
+  // The default scheduler is setTimeout, which delays each result by a frame.
+  notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+  return new QueryClient({
+    defaultOptions: {
+      // SQLite is the one source of truth: a result is cached only while a screen shows it.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function useDatabaseQuery<Data>(
+  queryKey: ScopedQueryKey,
+  load: (database: Database) => Promise<Data>,
+  { keepsPreviousData = false }: DatabaseQueryOptions = {},
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  return useQuery({
+    queryKey,
+    queryFn: () => load(database),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export interface ListPage<Item, Cursor> {
+  items: Item[];
+  /** Null on the last page. */
+  nextCursor: Cursor | null;
+}
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+export function usePagedQuery<Item, Cursor>(
+  queryKey: ScopedQueryKey,
+  loadPage: (database: Database, cursor: Cursor | null) => Promise<ListPage<Item, Cursor>>,
+): PagedQuery<Item> {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage(database, pageParam as Cursor | null),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages<Item, Cursor>,
+    placeholderData: keepPreviousData,
+  });
+}
+
+function joinPages<Item, Cursor>(data: InfiniteData<ListPage<Item, Cursor>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** Runs a write, then reloads `scope`. A failed write shows the save error as a notice. */
+export function useDatabaseMutation<Input = void, Result = void>(
+  scope: QueryScope,
+  write: (database: Database, input: Input) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: Input) => write(database, input),
+    onSuccess: () => reloadScope(queryClient, scope),
+    onError: () => showNotice({ message: t('common.error.save') }),
+  });
+}
+
+export function reloadScope(queryClient: QueryClient, scope: QueryScope): void {
+  void queryClient.invalidateQueries({ queryKey: [scope] });
+}

@@ -1,0 +1,100 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/i18n';
+import { borderWidths, durations, opacities, radii, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { useColors } from './useColors';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Gives the content a fixed, tall area and no scroll view, for a list that scrolls itself. */
+  isList?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. It renders in a Portal and not in a native
+ * modal, which iOS refuses to present while another is closing. The Portal drops context from
+ * inside the screen (navigation hooks, a form provider), so pass such values as props.
+ */
+export function Sheet({ title, onClose, isList = false, children }: SheetProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Modal
+        isVisible
+        coverScreen={false}
+        deviceWidth={width}
+        deviceHeight={height + insets.top + insets.bottom}
+        animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+        animationInTiming={durations.normal}
+        backdropColor={colors.scrim}
+        backdropOpacity={opacities.scrim}
+        onBackdropPress={onClose}
+        onBackButtonPress={onClose}
+        style={[styles.modal, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isList && styles.listSheet,
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.outline,
+              paddingBottom: Math.max(keyboardHeight, isList ? 0 : insets.bottom),
+            },
+          ]}
+        >
+          <View style={[layout.row, styles.header]}>
+            <AppText role="heading" variant="heading" style={layout.grow}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
+          {isList ? (
+            children
+          ) : (
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    marginHorizontal: -borderWidths.thick,
+    borderWidth: borderWidths.thick,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  listSheet: { height: '85%' },
+  header: { padding: spacing.screen, paddingBottom: spacing.md },
+  content: { gap: spacing.gap, padding: spacing.screen, paddingTop: 2 },
+});
