@@ -1,0 +1,114 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import type { SqlExecutor } from '@/db/database';
+import { deleteDraft, saveDraft } from '@/db/drafts';
+import { t } from '@/i18n';
+import { useDatabase } from '@/state/appContext';
+import { showNotice } from '@/state/notice';
+import { useDatabaseMutation } from '@/state/queries';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { playSuccessHaptic } from '@/ui/haptics';
+
+interface EditorSessionOptions<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  draftKey: string;
+  /** True when the form opened with a stored draft, which counts as unsaved input. */
+  isDraftRestored: boolean;
+  /** Writes the record. The draft is deleted in the same transaction. */
+  write: (transaction: SqlExecutor, output: Output) => Promise<void>;
+  /** Navigates away. */
+  onSaved: (output: Output) => void;
+  onDiscarded?: () => void;
+}
+
+interface EditorSession {
+  submit: () => void;
+  isSaving: boolean;
+  /** The question shown on leaving with unsaved input. Render it in the screen. */
+  discardDialog: ReactNode;
+}
+
+/** Stores each change of `form` as a draft, asks before leaving it, and saves it once. */
+export function useEditorSession<Values extends FieldValues, Output>(
+  options: EditorSessionOptions<Values, Output>,
+): EditorSession {
+  const { form, draftKey } = options;
+  const database = useDatabase();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // A ref, because a second tap and the navigation after a save both come before the next render.
+  const phaseRef = useRef<'editing' | 'saving' | 'closed'>('editing');
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (phaseRef.current !== 'editing') return;
+          // The form still holds the input after a failed draft write, and Save reports failures.
+          saveDraft(database, draftKey, values).catch(() => undefined);
+        },
+      }),
+    [database, draftKey, form],
+  );
+
+  usePreventRemove(form.formState.isDirty || options.isDraftRestored, ({ data }) => {
+    if (phaseRef.current === 'closed') navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  const saveMutation = useDatabaseMutation('journal', (target, output: Output) =>
+    target.runTransaction(async (transaction) => {
+      await options.write(transaction, output);
+      await deleteDraft(transaction, draftKey);
+    }),
+  );
+
+  function save(output: Output): void {
+    if (phaseRef.current !== 'editing') return;
+    phaseRef.current = 'saving';
+    saveMutation.mutate(output, {
+      onSuccess: () => {
+        phaseRef.current = 'closed';
+        playSuccessHaptic();
+        options.onSaved(output);
+      },
+      onError: () => {
+        phaseRef.current = 'editing';
+      },
+    });
+  }
+
+  function submit(): void {
+    void form.handleSubmit(save, () => showNotice({ message: t('common.editor.fixErrors') }))();
+  }
+
+  function discard(action: NavigationAction): void {
+    phaseRef.current = 'closed';
+    setBlockedAction(null);
+    // A draft that could not be deleted is offered again the next time the editor opens.
+    deleteDraft(database, draftKey).then(options.onDiscarded, () => undefined);
+    navigation.dispatch(action);
+  }
+
+  const discardDialog = blockedAction && (
+    <ConfirmDialog
+      title={t('common.editor.discardTitle')}
+      message={t('common.editor.discardMessage')}
+      actions={[
+        {
+          label: t('common.editor.discard'),
+          variant: 'danger',
+          onPress: () => discard(blockedAction),
+        },
+      ]}
+      cancelLabel={t('common.editor.keepEditing')}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+
+  return { submit, isSaving: saveMutation.isPending, discardDialog };
+}
