@@ -14,6 +14,7 @@ export type HttpRequest = Pick<
 
 /** Each request rejects with an ApiError. */
 export interface HttpClient {
+  /** Empty in a build with no server, whose requests all fail as unreachable. */
   baseUrl: string;
   send<Body>(request: HttpRequest): Promise<Body>;
   /** Sends the access token, and refreshes it once if the server rejects it. */
@@ -29,6 +30,7 @@ export function createHttpClient(baseUrl: string, secureStore: SecureStore): Htt
   let pendingRefresh: Promise<Schemas['Tokens']> | null = null;
 
   async function send<Body>({ timeoutMs, ...request }: HttpRequest): Promise<Body> {
+    if (!baseUrl) throw new ApiError('unreachable');
     const controller = new AbortController();
     const timeoutId = setTimeout(() => controller.abort(), timeoutMs ?? DEFAULT_TIMEOUT_MS);
     try {
@@ -41,14 +43,21 @@ export function createHttpClient(baseUrl: string, secureStore: SecureStore): Htt
   }
 
   async function readTokens(): Promise<Schemas['Tokens'] | null> {
-    const tokensJson = await secureStore.readItem(TOKENS_KEY);
-    return tokensJson ? (JSON.parse(tokensJson) as Schemas['Tokens']) : null;
+    try {
+      const tokensJson = await secureStore.readItem(TOKENS_KEY);
+      return tokensJson ? (JSON.parse(tokensJson) as Schemas['Tokens']) : null;
+    } catch {
+      throw new ApiError('token_store_failed');
+    }
   }
 
-  function saveTokens(tokens: Schemas['Tokens'] | null): Promise<void> {
-    return tokens
-      ? secureStore.writeItem(TOKENS_KEY, JSON.stringify(tokens))
-      : secureStore.deleteItem(TOKENS_KEY);
+  async function saveTokens(tokens: Schemas['Tokens'] | null): Promise<void> {
+    try {
+      if (tokens) await secureStore.writeItem(TOKENS_KEY, JSON.stringify(tokens));
+      else await secureStore.deleteItem(TOKENS_KEY);
+    } catch {
+      throw new ApiError('token_store_failed');
+    }
   }
 
   async function requestTokens(rejectedTokens: Schemas['Tokens']): Promise<Schemas['Tokens']> {
@@ -58,7 +67,13 @@ export function createHttpClient(baseUrl: string, secureStore: SecureStore): Htt
     }
     const data: Schemas['TokenRefreshRequest'] = { refreshToken: rejectedTokens.refreshToken };
     const tokens = await send<Schemas['Tokens']>({ method: 'POST', url: '/token/refresh', data });
-    await saveTokens(tokens);
+    // A Wi-Fi sign-in page answers 200 too, and must not replace the stored tokens.
+    if (!tokens?.refreshToken) throw new ApiError('unreachable');
+    // A restore or an account deletion may have replaced the session during the request.
+    if ((await readTokens())?.refreshToken === rejectedTokens.refreshToken) {
+      // The old refresh token stays valid, so a failed write only costs another refresh.
+      await saveTokens(tokens).catch(() => undefined);
+    }
     return tokens;
   }
 
@@ -71,7 +86,7 @@ export function createHttpClient(baseUrl: string, secureStore: SecureStore): Htt
 
   async function sendAuthenticated<Body>(request: HttpRequest): Promise<Body> {
     const tokens = await readTokens();
-    if (!tokens) throw new ApiError('not_authenticated');
+    if (!tokens) throw new ApiError(baseUrl ? 'not_authenticated' : 'unreachable');
     try {
       return await send<Body>(addAuthorization(request, tokens));
     } catch (error) {

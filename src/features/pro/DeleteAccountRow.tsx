@@ -1,0 +1,62 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState, type ReactNode } from 'react';
+
+import { t } from '@/i18n';
+import { useServices } from '@/state/appContext';
+import { useHasServerSession } from '@/state/entitlement';
+import { showNotice } from '@/state/notice';
+import { RowCard } from '@/ui/Card';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { ActionRow } from '@/ui/Row';
+
+import { endSession } from './entitlementActions';
+import { describeRequestError } from './requestErrors';
+import { useExclusiveMutation } from './useExclusiveMutation';
+
+export function DeleteAccountRow(): ReactNode {
+  const services = useServices();
+  const hasServerSession = useHasServerSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const deletion = useExclusiveMutation(async () => {
+    try {
+      await services.accountClient.deleteAccount();
+      await endSession(services);
+      showNotice({ message: t('pro.deleteAccount.deleted') });
+    } catch (error) {
+      const reason = describeRequestError(error);
+      showNotice({ message: t('pro.deleteAccount.failed', { reason }) });
+    }
+    setIsConfirming(false);
+  });
+
+  if (!hasServerSession) return null;
+  return (
+    <>
+      <RowCard>
+        <ActionRow
+          icon={UserX}
+          color="error"
+          title={t('pro.deleteAccount.row')}
+          description={t('pro.deleteAccount.description')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowCard>
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('pro.deleteAccount.title')}
+          message={t('pro.deleteAccount.message')}
+          actions={[
+            {
+              label: t('pro.deleteAccount.confirm'),
+              variant: 'danger',
+              isBusy: deletion.isPending,
+              onPress: deletion.start,
+            },
+          ]}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

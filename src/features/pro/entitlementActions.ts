@@ -1,0 +1,73 @@
+import { getApiErrorCode, isSessionEndedError } from '@/api/errors';
+import { t } from '@/i18n';
+import type { Entitlement } from '@/lib/tier';
+import type { StorePurchase } from '@/services/billing';
+import { saveEntitlement, useEntitlementStore, type PendingPurchase } from '@/state/entitlement';
+import { showNotice } from '@/state/notice';
+import type { Services } from '@/state/services';
+import { playSuccessHaptic } from '@/ui/haptics';
+
+function getCurrentEntitlement(): Entitlement | null {
+  return useEntitlementStore.getState().entitlement;
+}
+
+/** Unlocks Pro on the store's answer. EntitlementSync then registers the purchase. */
+export function unlockPurchase(
+  { clock, secureStore }: Services,
+  { paymentId, receipt }: StorePurchase,
+  email: string,
+): Promise<void> {
+  const activatedAt = new Date(clock.getNow()).toISOString();
+  const entitlement = { isPro: true, email, customerId: '', paymentId, activatedAt };
+  return saveEntitlement(secureStore, entitlement, { receipt, email });
+}
+
+/** Shows `message`, or the warning when the entitlement did not reach the secure store. */
+export function announceUnlock(message: string): void {
+  const { entitlement, failedOperation } = useEntitlementStore.getState();
+  if (!entitlement?.isPro) return;
+  playSuccessHaptic();
+  showNotice({ message: failedOperation === 'write' ? t('pro.storage.write') : message });
+}
+
+export function applyServerEntitlement(services: Services, answer: Entitlement): Promise<void> {
+  if (getCurrentEntitlement()?.isPro && !answer.isPro) showNotice({ message: t('pro.ended') });
+  return saveEntitlement(services.secureStore, answer);
+}
+
+/** Rejects when the server has given no verdict, in which case the purchase stays pending. */
+export async function registerPurchase(
+  services: Services,
+  purchase: PendingPurchase,
+): Promise<void> {
+  try {
+    await applyServerEntitlement(services, await services.accountClient.registerPurchase(purchase));
+  } catch (error) {
+    const entitlement = getCurrentEntitlement();
+    if (getApiErrorCode(error) !== 'invalid_receipt' || !entitlement) throw error;
+    showNotice({ message: t('pro.receiptRejected') });
+    await saveEntitlement(services.secureStore, { ...entitlement, isPro: false });
+  }
+}
+
+/** Never rejects: a request that fails leaves the tier as it is. */
+export async function refreshEntitlement(services: Services): Promise<void> {
+  const initialEntitlement = getCurrentEntitlement();
+  // A purchase or a live update during the request is newer than its answer.
+  const isStale = (): boolean => getCurrentEntitlement() !== initialEntitlement;
+  try {
+    const answer = await services.accountClient.getEntitlement();
+    if (!isStale()) await applyServerEntitlement(services, answer);
+  } catch (error) {
+    if (isSessionEndedError(error) && !isStale()) await endSession(services);
+  }
+}
+
+/** Forgets the server account and keeps the tier, since the purchase still stands. */
+export async function endSession({ accountClient, secureStore }: Services): Promise<void> {
+  const entitlement = getCurrentEntitlement();
+  if (!entitlement?.customerId) return;
+  await saveEntitlement(secureStore, { ...entitlement, customerId: '', email: '' });
+  // The server rejects these tokens, so it is harmless if the secure store keeps them.
+  await accountClient.discardSession().catch(() => undefined);
+}
