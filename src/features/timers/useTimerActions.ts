@@ -1,0 +1,141 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { listTimers, replaceTimers } from '@/db/timers';
+import { t } from '@/i18n';
+import {
+  createTimer,
+  exceedsTimerLimit,
+  MAX_ACTIVE_TIMER_COUNT,
+  pauseTimer,
+  resumeTimer,
+  type Timer,
+  type TimerRequest,
+} from '@/lib/timer';
+import { addTimer, restoreTimers } from '@/lib/timerPosition';
+import { useDatabase, useServices } from '@/state/appContext';
+import { showNotice } from '@/state/notice';
+import { playSelectionHaptic } from '@/ui/haptics';
+
+import { useNotificationSync } from './useNotificationSync';
+import { reloadTimers } from './useTimers';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+// One key for all timers: after a removal, the next timer's button moves under the finger.
+const REMOVAL_TAP_KEY = Symbol('removal');
+
+export interface TimerActions {
+  /** Resolves to false when no timer was stored. */
+  start(request: TimerRequest): Promise<boolean>;
+  togglePause(timer: Timer): Promise<void>;
+  /** Shows `message` with an Undo button. */
+  remove(timers: Timer[], message: string): Promise<void>;
+  acknowledge(timerIds: string[]): Promise<void>;
+}
+
+class TimerLimitError extends Error {}
+
+/** Each action stores its change before it touches a notification, so a failure leaves no orphan. */
+export function useTimerActions(): TimerActions {
+  const { clock } = useServices();
+  const syncNotifications = useNotificationSync();
+  const updateTimers = useTimerUpdate();
+  const acceptTap = useDoubleTapFilter();
+
+  async function scheduleNotification(): Promise<void> {
+    const status = await syncNotifications({ shouldRequestPermission: true });
+    if (status === 'failed') showNotice({ message: t('timers.alerts.notScheduled') });
+  }
+
+  async function start(request: TimerRequest): Promise<boolean> {
+    if (!acceptTap(request.label)) return false;
+    const newTimer = createTimer(request, clock.getNow());
+    const isStored = await updateTimers((timers) => addTimer(timers, newTimer));
+    if (isStored) void scheduleNotification();
+    return isStored;
+  }
+
+  async function togglePause({ id, label, state }: Timer): Promise<void> {
+    if (!acceptTap(label)) return;
+    const isResuming = state === 'paused';
+    const change = isResuming ? resumeTimer : pauseTimer;
+    const isStored = await updateTimers((timers) =>
+      timers.map((timer) => (timer.id === id ? change(timer, clock.getNow()) : timer)),
+    );
+    if (isStored) await (isResuming ? scheduleNotification() : syncNotifications());
+  }
+
+  async function restore(removedTimers: Timer[]): Promise<void> {
+    const isStored = await updateTimers((timers) => restoreTimers(timers, removedTimers));
+    if (isStored) await syncNotifications();
+  }
+
+  async function remove(removedTimers: Timer[], message: string): Promise<void> {
+    if (!acceptTap(REMOVAL_TAP_KEY)) return;
+    const isStored = await updateTimers((timers) =>
+      timers.filter((timer) => !removedTimers.some(({ id }) => id === timer.id)),
+    );
+    if (!isStored) return;
+    showNotice({
+      message,
+      action: { label: t('common.undo'), onPress: () => void restore(removedTimers) },
+    });
+    await syncNotifications();
+  }
+
+  async function acknowledge(timerIds: string[]): Promise<void> {
+    await updateTimers((timers) =>
+      timers.map((timer) =>
+        timerIds.includes(timer.id) ? { ...timer, isAcknowledged: true } : timer,
+      ),
+    );
+  }
+
+  return { start, togglePause, remove, acknowledge };
+}
+
+/** The returned function stores the result of `update`, or shows why not and resolves to false. */
+function useTimerUpdate(): (update: (timers: Timer[]) => Timer[]) => Promise<boolean> {
+  const { clock } = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+
+  return async (update) => {
+    try {
+      await database.runTransaction(async (transaction) => {
+        const timers = update(await listTimers(transaction, clock.getNow()));
+        if (exceedsTimerLimit(timers)) throw new TimerLimitError();
+        await replaceTimers(transaction, timers);
+      });
+    } catch (error) {
+      const message =
+        error instanceof TimerLimitError
+          ? t('timers.limitReached', { max: MAX_ACTIVE_TIMER_COUNT })
+          : t('common.error.save');
+      showNotice({ message });
+      return false;
+    }
+    reloadTimers(queryClient);
+    return true;
+  };
+}
+
+/**
+ * The returned function is false for the second tap of a double tap on `key`. That tap would start
+ * a second timer, or pause the timer that the first tap started.
+ */
+function useDoubleTapFilter(): (key: string | symbol) => boolean {
+  const { clock } = useServices();
+  const lastTapRef = useRef<{ key: string | symbol; time: number }>(null);
+
+  return (key) => {
+    const time = clock.getNow();
+    const lastTap = lastTapRef.current;
+    if (lastTap?.key === key && Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS) {
+      return false;
+    }
+    lastTapRef.current = { key, time };
+    playSelectionHaptic();
+    return true;
+  };
+}
