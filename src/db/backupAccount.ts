@@ -1,14 +1,18 @@
 import type { Database, SqlExecutor } from './database';
 
-/** Records the account that backup uses. Another account has none of the previous one's photos. */
-export function linkBackupAccount(database: Database, customerId: string): Promise<void> {
+/**
+ * Records the account that backup uses, and returns true when it changed. A new account has none
+ * of the previous one's photos.
+ */
+export function linkBackupAccount(database: Database, customerId: string): Promise<boolean> {
   return database.runTransaction(async (transaction) => {
     const [account] = await transaction.query<{ customerId: string }>(
       'SELECT customer_id AS customerId FROM backup_account',
     );
-    if (account?.customerId === customerId) return;
+    if (account?.customerId === customerId) return false;
     if (account) await resetPhotoBackup(transaction);
     await transaction.query('INSERT INTO backup_account VALUES (1, ?)', [customerId]);
+    return true;
   });
 }
 

@@ -1,52 +1,42 @@
-import type { BackupCounts, BackupProgress } from '@/lib/photoBackup';
+import type { BackupProgress } from '@/lib/photoBackup';
 
 import type { SqlExecutor } from './database';
+import { queryDocuments, toJsonBoolean } from './jsonRows';
 
-const NO_PHOTOS: BackupCounts = {
-  uploadedCount: 0,
-  pendingCount: 0,
-  failedCount: 0,
-  missingCount: 0,
-};
+const HAS_QUOTA_FAILURE = `EXISTS (SELECT 1 FROM photo_upload_failures WHERE reason = 'quota')`;
+
+const JOURNAL_PROGRESS_QUERY = `
+  SELECT json_object(
+    'uploadedCount', (SELECT photo_count FROM photo_totals WHERE upload_state = 'uploaded'),
+    'pendingCount', (SELECT photo_count FROM photo_totals WHERE upload_state = 'pending'),
+    'failedCount', (SELECT photo_count FROM photo_totals WHERE upload_state = 'failed') - count(*),
+    'missingCount', count(*),
+    'isQuotaFull', ${toJsonBoolean(HAS_QUOTA_FAILURE)}
+  ) AS document
+  FROM photo_upload_failures WHERE reason = 'missing'`;
+
+const BAKE_PROGRESS_QUERY = `
+  SELECT json_object(
+    'uploadedCount', count(*) FILTER (WHERE upload_state = 'uploaded'),
+    'pendingCount', count(*) FILTER (WHERE upload_state = 'pending'),
+    'failedCount', count(*) FILTER (WHERE upload_state = 'failed' AND reason IS NOT 'missing'),
+    'missingCount', count(*) FILTER (WHERE reason = 'missing'),
+    'isQuotaFull', ${toJsonBoolean(HAS_QUOTA_FAILURE)}
+  ) AS document
+  FROM photos LEFT JOIN photo_upload_failures ON photo_id = id WHERE bake_id = ?`;
 
 /** Returns the progress of one bake, or of the whole journal when `bakeId` is null. */
 export async function readBackupProgress(
   executor: SqlExecutor,
   bakeId: string | null,
 ): Promise<BackupProgress> {
-  const [counts] = await (bakeId === null
-    ? countJournalPhotos(executor)
-    : countBakePhotos(executor, bakeId));
-  return { ...(counts ?? NO_PHOTOS), isQuotaFull: await hasQuotaFailure(executor) };
+  const [progress] = await (bakeId === null
+    ? queryDocuments<BackupProgress>(executor, JOURNAL_PROGRESS_QUERY)
+    : queryDocuments<BackupProgress>(executor, BAKE_PROGRESS_QUERY, [bakeId]));
+  if (!progress) throw new Error('The backup progress query returned no row');
+  return progress;
 }
 
 export async function hasQuotaFailure(executor: SqlExecutor): Promise<boolean> {
-  const rows = await executor.query(
-    `SELECT 1 FROM photo_upload_failures WHERE reason = 'quota' LIMIT 1`,
-  );
-  return rows.length > 0;
-}
-
-function countJournalPhotos(executor: SqlExecutor): Promise<BackupCounts[]> {
-  return executor.query<BackupCounts>(
-    `SELECT
-       (SELECT photo_count FROM photo_totals WHERE upload_state = 'uploaded') AS uploadedCount,
-       (SELECT photo_count FROM photo_totals WHERE upload_state = 'pending') AS pendingCount,
-       (SELECT photo_count FROM photo_totals WHERE upload_state = 'failed') - count(*)
-         AS failedCount,
-       count(*) AS missingCount
-     FROM photo_upload_failures WHERE reason = 'missing'`,
-  );
-}
-
-function countBakePhotos(executor: SqlExecutor, bakeId: string): Promise<BackupCounts[]> {
-  return executor.query<BackupCounts>(
-    `SELECT
-       count(*) FILTER (WHERE upload_state = 'uploaded') AS uploadedCount,
-       count(*) FILTER (WHERE upload_state = 'pending') AS pendingCount,
-       count(*) FILTER (WHERE upload_state = 'failed' AND reason IS NOT 'missing') AS failedCount,
-       count(*) FILTER (WHERE reason = 'missing') AS missingCount
-     FROM photos LEFT JOIN photo_upload_failures ON photo_id = id WHERE bake_id = ?`,
-    [bakeId],
-  );
+  return (await executor.query(`SELECT 1 WHERE ${HAS_QUOTA_FAILURE}`)).length > 0;
 }

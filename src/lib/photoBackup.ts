@@ -2,14 +2,11 @@
 export type UploadFailureReason = 'error' | 'quota' | 'missing';
 
 /** Each photo is in exactly one count. */
-export interface BackupCounts {
+export interface BackupProgress {
   uploadedCount: number;
   pendingCount: number;
   failedCount: number;
   missingCount: number;
-}
-
-export interface BackupProgress extends BackupCounts {
   isQuotaFull: boolean;
 }
 
@@ -32,6 +29,7 @@ export function computeRemainingDelay(dueAt: number | null, now: number): number
   return delayMs > 0 && delayMs <= MAX_DELAY_MS ? delayMs : 0;
 }
 
-export function countPhotos(counts: BackupCounts): number {
-  return counts.uploadedCount + counts.pendingCount + counts.failedCount + counts.missingCount;
+export function countPhotos(progress: BackupProgress): number {
+  const { uploadedCount, pendingCount, failedCount, missingCount } = progress;
+  return uploadedCount + pendingCount + failedCount + missingCount;
 }

@@ -1,0 +1,68 @@
+export const advisor = {
+  title: 'Advisor',
+  label: 'Up to 30 questions a day',
+  intro: {
+    label: 'Your baking advisor',
+    title: 'What would you like to get better at?',
+    message: 'Link a bake, and the advice will use its weights, times and your notes.',
+    linkedTitle: 'Let’s look at this bake together.',
+    linkedMessage: 'Say what you saw and tasted, or start with a question below.',
+  },
+  suggestions: {
+    title: 'Try asking',
+    general: {
+      first: 'How do I tell when dough is proofed?',
+      second: 'Why do my cookies spread?',
+      third: 'How do I get a more open crumb?',
+    },
+    linked: {
+      first: 'What should I change next time?',
+      second: 'How did my changes affect it?',
+      third: 'Were my times and oven right?',
+    },
+  },
+  composer: {
+    label: 'Your question',
+    placeholder: 'Ask a question',
+    send: 'Send',
+    length: '{{used}} / {{max}}',
+    lengthLabel: '{{used}} of {{max}} characters',
+    sentAlone: 'Only this question is sent, not earlier ones.',
+    sentWithBake: 'Also sends this bake’s recipe, changes, notes and rating. Never photos.',
+  },
+  blocked: {
+    offline: 'Advisor needs a connection',
+    unregistered:
+      'Your Pro purchase hasn’t reached our server yet. The advisor opens as soon as it does.',
+    signedOut: 'Restore your purchase to connect this phone to the advisor.',
+    restore: 'Restore purchase',
+  },
+  bake: {
+    link: 'Link a bake',
+    name: '{{name}} · {{day}}',
+    change: 'Linked bake: {{name}}. Change',
+    unlink: 'Unlink bake',
+    deleted: 'Deleted bake',
+    notFound: 'That bake has been deleted, so it isn’t linked.',
+    emptyTitle: 'No bakes yet',
+    emptyMessage: 'Log a bake, and you can ask about it here.',
+  },
+  chat: {
+    today: 'Today',
+    question: 'You: {{text}}',
+    reply: 'Advisor: {{text}}',
+    thinking: 'Thinking it over…',
+    retry: 'Retry',
+  },
+  failure: {
+    interrupted: 'This question wasn’t answered.',
+    limit: 'Daily limit reached',
+    limitReset: 'You can ask again from {{time}}.',
+    timeout: 'The advisor took too long to answer.',
+    unreachable: 'The advisor couldn’t be reached.',
+    unavailable: 'The advisor isn’t available at the moment.',
+    account: 'Our server couldn’t confirm your Pro purchase. Restoring it in Profile may help.',
+    server: 'The advisor couldn’t answer this time.',
+    storage: 'The answer couldn’t be saved. Check that your phone has free space.',
+  },
+} as const;
