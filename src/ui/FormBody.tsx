@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAwareScrollView,
   KeyboardToolbar,
   type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 import { layout } from './layout';
@@ -12,7 +13,9 @@ import { usePageContentStyle } from './Page';
 const FOCUSED_FIELD_CLEARANCE = 96;
 
 /** A PageBody that scrolls the focused field above the keyboard. */
-export function FormBody(props: KeyboardAwareScrollViewProps): ReactNode {
+export function FormBody(
+  props: KeyboardAwareScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> },
+): ReactNode {
   const contentStyle = usePageContentStyle();
   return (
     <KeyboardAwareScrollView

@@ -1,6 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
@@ -20,6 +27,8 @@ interface SheetProps {
   onClose: () => void;
   /** Gives the content a fixed, tall area and no scroll view, for a list that scrolls itself. */
   isList?: boolean;
+  /** The height of an `isList` sheet, which still shrinks to fit a short phone. */
+  listHeight?: DimensionValue;
   children: ReactNode;
 }
 
@@ -28,7 +37,13 @@ interface SheetProps {
  * modal, which iOS refuses to present while another is closing. The Portal drops context from
  * inside the screen (navigation hooks, a form provider), so pass such values as props.
  */
-export function Sheet({ title, onClose, isList = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isList = false,
+  listHeight = '85%',
+  children,
+}: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -57,7 +72,7 @@ export function Sheet({ title, onClose, isList = false, children }: SheetProps):
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            isList && styles.listSheet,
+            isList && { height: listHeight },
             {
               backgroundColor: colors.background,
               borderColor: colors.outline,
@@ -94,7 +109,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  listSheet: { height: '85%' },
   header: { padding: spacing.screen, paddingBottom: spacing.md },
   content: { gap: spacing.gap, padding: spacing.screen, paddingTop: 2 },
 });

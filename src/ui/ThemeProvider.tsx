@@ -21,10 +21,10 @@ import type { IconSource } from './Icon';
 
 // The icons that react-native-paper-dates asks for by name.
 const PAPER_ICONS: Record<string, IconSource> = {
-  'chevron-down': ChevronDown,
+  'menu-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
+  'menu-up': ChevronUp,
   close: X,
 };
 

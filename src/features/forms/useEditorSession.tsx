@@ -55,7 +55,17 @@ export function useEditorSession<Values extends FieldValues, Output>(
     [database, draftKey, form],
   );
 
-  usePreventRemove(form.formState.isDirty || options.isDraftRestored, ({ data }) => {
+  const hasUnsavedInput = form.formState.isDirty || options.isDraftRestored;
+
+  // Input that was typed and then reverted has left a draft, which is not worth offering again.
+  useEffect(() => {
+    if (hasUnsavedInput) return undefined;
+    return navigation.addListener('beforeRemove', () => {
+      deleteDraft(database, draftKey).catch(() => undefined);
+    });
+  }, [database, draftKey, hasUnsavedInput, navigation]);
+
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (phaseRef.current === 'closed') navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });
