@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { t } from '@/i18n';
+import { isChange, type IngredientRow } from '@/lib/compare';
+import { useFormatter } from '@/state/appContext';
+import { AppText } from '@/ui/AppText';
+import { RowCard } from '@/ui/Card';
+import { layout } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+
+import { describeBatch } from './changeText';
+import { Highlight } from './Highlight';
+import { displayHydration, displayRow } from './rowDisplay';
+import type { TableProps } from './sides';
+import { DisclosureRow, TableHeader, ValueRow } from './TableRows';
+
+export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
+  const formatter = useFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { batchFactor, hydration } = comparison;
+  const rows = comparison.rows.filter((row) => row.kind === 'ingredient');
+  const scaledRows = rows.filter((row) => row.status === 'scaled');
+  const unchangedRows = rows.filter((row) => row.status === 'unchanged');
+  const hasPercentages = rows.some(
+    ({ percentages }) => percentages.baseline !== null || percentages.target !== null,
+  );
+  const title = t('compare.table.ingredients');
+
+  function renderRow(row: IngredientRow, index: number): ReactNode {
+    const display = displayRow(row, batchFactor, formatter);
+    return <ValueRow key={row.key} row={display} labels={labels} index={index} />;
+  }
+
+  return (
+    <RowCard>
+      <TableHeader title={title} labels={labels} />
+      {rows.filter(isChange).map(renderRow)}
+      {hydration && <ValueRow row={displayHydration(hydration, formatter)} labels={labels} />}
+      {batchFactor !== 1 && (
+        <BatchRow title={describeBatch(batchFactor, formatter)} scaledCount={scaledRows.length} />
+      )}
+      {scaledRows.map(renderRow)}
+      {unchangedRows.length > 0 && (
+        <DisclosureRow
+          label={t('compare.table.unchangedCount', { count: unchangedRows.length })}
+          tableTitle={title}
+          isExpanded={isExpanded}
+          onToggle={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {isExpanded && unchangedRows.map(renderRow)}
+      {!hasPercentages && (
+        <Row fill="surfaceVariant">
+          <AppText variant="small" color="onSurfaceVariant" style={layout.grow}>
+            {t('compare.table.noFlour')}
+          </AppText>
+        </Row>
+      )}
+    </RowCard>
+  );
+}
+
+function BatchRow({ title, scaledCount }: { title: string; scaledCount: number }): ReactNode {
+  const description = t('compare.table.scaledCount', { count: scaledCount });
+  return (
+    <Row accessibilityLabel={`${title}: ${description}.`}>
+      <Highlight index={0} />
+      <View style={layout.grow}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="small" color="onSurfaceVariant">
+          {description}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
