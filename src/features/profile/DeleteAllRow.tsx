@@ -1,0 +1,107 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+
+import { readBackupProgress } from '@/db/backupProgress';
+import { wipeDatabase, type BackupHandling } from '@/db/wipe';
+import { t } from '@/i18n';
+import { useDatabase, useFormatter, useServices } from '@/state/appContext';
+import { useIsPro } from '@/state/entitlement';
+import { showNotice } from '@/state/notice';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { ActionRow } from '@/ui/Row';
+
+export function DeleteAllRow(): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ActionRow
+        title={t('profile.deleteAll.title')}
+        description={t('profile.deleteAll.description')}
+        icon={Trash}
+        color="error"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && <DeleteAllDialog onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
+function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const { fileExchange, notificationScheduler, photoStorage } = useServices();
+  const { formatCount } = useFormatter();
+  const isPro = useIsPro();
+
+  async function deleteAllData(backupHandling: BackupHandling): Promise<void> {
+    // The database goes first: if its transaction fails, every record still has its files.
+    await wipeDatabase(database, backupHandling);
+    const results = await Promise.allSettled([
+      notificationScheduler.cancelAll(),
+      photoStorage.deleteAllPhotos(),
+      fileExchange.deleteSharedFile(),
+    ]);
+    void queryClient.invalidateQueries();
+    const isComplete = results.every((result) => result.status === 'fulfilled');
+    showNotice({ message: t(`profile.deleteAll.${isComplete ? 'done' : 'cleanupError'}`) });
+  }
+
+  function showError(): void {
+    showNotice({ message: t('profile.deleteAll.error') });
+  }
+
+  const deletion = useMutation({
+    mutationFn: deleteAllData,
+    onError: showError,
+    onSettled: onClose,
+  });
+  const backupCheck = useMutation({
+    mutationFn: async () => (await readBackupProgress(database, null)).uploadedCount,
+    onSuccess: (photoCount) => {
+      if (photoCount === 0) deletion.mutate('keep');
+    },
+    onError: showError,
+  });
+
+  const backedUpCount = backupCheck.data ?? 0;
+  if (backedUpCount > 0) {
+    const choices = [
+      { handling: 'keep', label: t('profile.deleteAll.keepBackups'), variant: 'secondary' },
+      { handling: 'delete', label: t('profile.deleteAll.deleteBackups'), variant: 'danger' },
+    ] as const;
+    return (
+      <ConfirmDialog
+        title={t('profile.deleteAll.backupQuestion')}
+        message={t('profile.deleteAll.backupMessage', {
+          count: backedUpCount,
+          total: formatCount(backedUpCount),
+        })}
+        actions={choices.map(({ handling, label, variant }) => ({
+          label,
+          variant,
+          isBusy: deletion.isPending && deletion.variables === handling,
+          onPress: () => deletion.mutate(handling),
+        }))}
+        onCancel={onClose}
+      />
+    );
+  }
+
+  const keptText = t(isPro ? 'profile.deleteAll.keptPro' : 'profile.deleteAll.keptFree');
+  return (
+    <ConfirmDialog
+      title={t('profile.deleteAll.question')}
+      message={`${t('profile.deleteAll.message')} ${keptText}`}
+      actions={[
+        {
+          label: t('profile.deleteAll.confirm'),
+          variant: 'danger',
+          isBusy: backupCheck.isPending || deletion.isPending,
+          onPress: () => backupCheck.mutate(),
+        },
+      ]}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,197 @@
+import { datetimeRegex, z } from 'zod/v3';
+
+import { MAX_QUESTION_LENGTH, type AdvisorMessage } from '../advisor';
+import { buildPhotoPath, UPLOAD_STATES, type Bake } from '../bake';
+import {
+  ACTUAL_MINUTES_RANGE,
+  isInRange,
+  MAX_GRAMS,
+  MAX_INGREDIENT_COUNT,
+  MAX_INSTRUCTION_LENGTH,
+  MAX_MODIFICATION_COUNT,
+  MAX_MODIFICATION_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_PHOTO_COUNT,
+  MAX_STAGE_COUNT,
+  OVEN_TEMP_RANGES,
+  RATING_RANGE,
+  STAGE_MINUTES_RANGE,
+  type NumberRange,
+} from '../limits';
+import { CATEGORIES, INGREDIENT_ROLES, STAGE_KINDS, type Recipe } from '../recipe';
+import { TEMP_UNITS, type TempUnit } from '../temperature';
+import type { FieldFault } from './problems';
+
+/** Each issue's message is a FieldFault, from this function or from `mapIssueToFault`. */
+function asMessage(fault: FieldFault): { message: FieldFault } {
+  return { message: fault };
+}
+
+export const mapIssueToFault: z.ZodErrorMap = (issue, { data }) => {
+  if (data === undefined) return asMessage('missing');
+  if (issue.code === 'too_big')
+    return asMessage(issue.type === 'number' ? 'outOfRange' : 'tooLong');
+  if (issue.code === 'too_small') {
+    return asMessage(issue.type === 'number' ? 'outOfRange' : 'missing');
+  }
+  return asMessage('invalid');
+};
+
+function buildIntegerSchema(range: NumberRange): z.ZodNumber {
+  return z.number().int().min(range.min).max(range.max);
+}
+
+function checkUniqueIds(items: { id: string }[], context: z.RefinementCtx): void {
+  const seenIds = new Set<string>();
+  items.forEach(({ id }, index) => {
+    if (seenIds.has(id)) {
+      context.addIssue({ code: 'custom', path: [index, 'id'], ...asMessage('duplicateId') });
+    }
+    seenIds.add(id);
+  });
+}
+
+function isValidOvenTemp(degrees: number | null, unit: TempUnit): boolean {
+  return degrees === null || isInRange(degrees, OVEN_TEMP_RANGES[unit]);
+}
+
+const idSchema = z.string().uuid(asMessage('invalidId')).toLowerCase();
+const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+const notesSchema = z.string().max(MAX_NOTES_LENGTH);
+const roleSchema = z.enum(INGREDIENT_ROLES).nullable();
+const modificationTextSchema = z.string().max(MAX_MODIFICATION_LENGTH);
+const modifiedGramsSchema = z.number().min(0).max(MAX_GRAMS);
+
+// The database compares timestamps as text, so each is converted to the spelling of toISOString.
+const timestampSchema = z
+  .string()
+  .regex(datetimeRegex({ offset: true }), asMessage('invalidTimestamp'))
+  .transform((text, context) => {
+    // ECMAScript defines an offset only with its colon.
+    const date = new Date(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
+    if (!Number.isNaN(date.getTime())) return date.toISOString();
+    context.addIssue({ code: 'custom', ...asMessage('invalidTimestamp') });
+    return z.NEVER;
+  });
+
+const ingredientListSchema = z
+  .object({
+    id: idSchema,
+    name: nameSchema,
+    grams: z.number().positive().max(MAX_GRAMS),
+    isFlour: z.boolean(),
+    role: roleSchema,
+  })
+  .array()
+  .max(MAX_INGREDIENT_COUNT);
+
+const stageListSchema = z
+  .object({
+    id: idSchema,
+    name: nameSchema,
+    kind: z.enum(STAGE_KINDS),
+    minutes: buildIntegerSchema(STAGE_MINUTES_RANGE),
+    instruction: z.string().max(MAX_INSTRUCTION_LENGTH),
+  })
+  .array()
+  .max(MAX_STAGE_COUNT);
+
+const snapshotSchema = z.object({
+  name: nameSchema,
+  category: z.enum(CATEGORIES),
+  ovenTemp: z.number().nullable(),
+  tempUnit: z.enum(TEMP_UNITS),
+  ingredients: ingredientListSchema.superRefine(checkUniqueIds),
+  stages: stageListSchema.superRefine(checkUniqueIds),
+});
+
+export type RecordSchema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+
+export const recipeSchema: RecordSchema<Recipe> = snapshotSchema
+  .extend({
+    id: idSchema,
+    ingredients: ingredientListSchema.min(1).superRefine(checkUniqueIds),
+    yieldText: z.string().max(MAX_NAME_LENGTH),
+    notes: notesSchema,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .refine((recipe) => isValidOvenTemp(recipe.ovenTemp, recipe.tempUnit), {
+    path: ['ovenTemp'],
+    ...asMessage('outOfRange'),
+  });
+
+const modificationSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('weight'),
+    id: idSchema,
+    ingredientId: idSchema,
+    ingredientName: nameSchema,
+    fromValue: modifiedGramsSchema,
+    toValue: modifiedGramsSchema,
+    isFlour: z.boolean(),
+    role: roleSchema,
+  }),
+  z.object({
+    kind: z.literal('swap'),
+    id: idSchema,
+    ingredientName: modificationTextSchema.nullable(),
+    fromValue: modificationTextSchema,
+    toValue: modificationTextSchema,
+  }),
+  z.object({ kind: z.literal('text'), id: idSchema, text: modificationTextSchema }),
+]);
+
+// The file's localUri is never read, so that no file can name a path outside the photo directory.
+const photoSchema = z
+  .object({
+    id: idSchema,
+    remoteHandle: z
+      .string()
+      .regex(/^[\w-]{1,128}$/)
+      .nullable(),
+    uploadState: z.enum(UPLOAD_STATES),
+    createdAt: timestampSchema,
+  })
+  .transform((photo) => ({ ...photo, localUri: buildPhotoPath(photo.id) }));
+
+export const bakeSchema: RecordSchema<Bake> = z
+  .object({
+    id: idSchema,
+    recipeId: idSchema.nullable(),
+    bakedAt: z.string().date(asMessage('invalidDay').message),
+    rating: buildIntegerSchema(RATING_RANGE),
+    notes: notesSchema,
+    snapshot: snapshotSchema,
+    modifications: modificationSchema.array().max(MAX_MODIFICATION_COUNT),
+    actualOvenTemp: z.number().nullable(),
+    actualStageMinutes: z.record(idSchema, buildIntegerSchema(ACTUAL_MINUTES_RANGE)),
+    photos: photoSchema.array().max(MAX_PHOTO_COUNT).superRefine(checkUniqueIds),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .refine(({ snapshot }) => isValidOvenTemp(snapshot.ovenTemp, snapshot.tempUnit), {
+    path: ['snapshot', 'ovenTemp'],
+    ...asMessage('outOfRange'),
+  })
+  .refine((bake) => isValidOvenTemp(bake.actualOvenTemp, bake.snapshot.tempUnit), {
+    path: ['actualOvenTemp'],
+    ...asMessage('outOfRange'),
+  });
+
+const messageSchema = z.object({
+  id: idSchema,
+  bakeId: idSchema.nullable(),
+  createdAt: timestampSchema,
+});
+
+export const advisorMessageSchema: RecordSchema<AdvisorMessage> = z.discriminatedUnion('role', [
+  messageSchema.extend({
+    role: z.literal('user'),
+    text: z.string().max(MAX_QUESTION_LENGTH),
+    questionId: z.null(),
+  }),
+  // The app stores a reply of any length.
+  messageSchema.extend({ role: z.literal('advisor'), text: z.string(), questionId: idSchema }),
+]);
