@@ -1,0 +1,1 @@
+export { AltitudeScreen as default } from '@/features/tools/altitude/AltitudeScreen';

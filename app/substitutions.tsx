@@ -1,0 +1,1 @@
+export { SubstitutionsScreen as default } from '@/features/tools/reference/SubstitutionsScreen';

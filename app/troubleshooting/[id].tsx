@@ -1,0 +1,1 @@
+export { TroubleEntryScreen as default } from '@/features/tools/reference/TroubleEntryScreen';

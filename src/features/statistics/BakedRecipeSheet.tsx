@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+
+import { listBakedRecipes } from '@/db/statistics';
+import { t } from '@/i18n';
+import type { RecipeTotals } from '@/lib/statistics';
+import { useFormatter } from '@/state/appContext';
+import { usePagedQuery } from '@/state/queries';
+import { RowCard } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { PageControls } from '@/ui/Page';
+import { PagedList } from '@/ui/PagedList';
+import { ActionRow } from '@/ui/Row';
+import { SearchField } from '@/ui/SearchField';
+import { Sheet } from '@/ui/Sheet';
+import { StatusView } from '@/ui/StatusView';
+
+import { formatBakeCount } from './statisticsText';
+
+const PAGE_SIZE = 30;
+
+interface BakedRecipeSheetProps {
+  selectedId: string;
+  onSelect: (recipeId: string) => void;
+  onClose: () => void;
+}
+
+/** Picks one of the recipes that have at least one bake. */
+export function BakedRecipeSheet(props: BakedRecipeSheetProps): ReactNode {
+  const { selectedId, onSelect, onClose } = props;
+  const formatter = useFormatter();
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery<RecipeTotals, number>(
+    ['journal', 'statistics', 'bakedRecipes', searchText],
+    async (database, cursor) => {
+      const offset = cursor ?? 0;
+      const items = await listBakedRecipes(database, searchText, offset, PAGE_SIZE);
+      return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+    },
+  );
+
+  return (
+    <Sheet isList title={t('statistics.rating.chooseRecipe')} onClose={onClose}>
+      <PageControls>
+        <SearchField
+          label={t('statistics.rating.searchRecipes')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </PageControls>
+      <PagedList
+        query={query}
+        keyExtractor={(recipe) => recipe.id}
+        emptyView={
+          <StatusView
+            icon={SearchX}
+            title={t('statistics.rating.noMatchTitle')}
+            message={t('statistics.rating.noMatchMessage')}
+          />
+        }
+        renderItem={({ item: recipe }) => (
+          <RowCard>
+            <ActionRow
+              title={recipe.name}
+              description={t('statistics.recipeTotals', {
+                bakes: formatBakeCount(recipe.bakeCount, formatter),
+                average: formatter.formatOneDecimal(recipe.averageRating),
+              })}
+              isChecked={recipe.id === selectedId}
+              trailing={recipe.id === selectedId ? <Icon source={Check} /> : null}
+              onPress={() => {
+                onClose();
+                onSelect(recipe.id);
+              }}
+            />
+          </RowCard>
+        )}
+      />
+    </Sheet>
+  );
+}

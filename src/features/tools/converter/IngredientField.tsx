@@ -1,0 +1,83 @@
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+
+import { DENSITIES, type IngredientDensity } from '@/data/densities';
+import { t } from '@/i18n';
+import { searchReference } from '@/lib/referenceSearch';
+import { useFormatter } from '@/state/appContext';
+import { RowCard } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { PageBody, PageControls } from '@/ui/Page';
+import { ActionRow } from '@/ui/Row';
+import { SearchField } from '@/ui/SearchField';
+import { SelectField } from '@/ui/SelectField';
+import { Sheet } from '@/ui/Sheet';
+import { StatusView } from '@/ui/StatusView';
+
+interface IngredientFieldProps {
+  ingredient: IngredientDensity;
+  onChange: (ingredient: IngredientDensity) => void;
+}
+
+export function IngredientField(props: IngredientFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        label={t('tools.converter.ingredient')}
+        value={props.ingredient.name}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <IngredientSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function IngredientSheet(props: IngredientFieldProps & { onClose: () => void }): ReactNode {
+  const { formatGrams } = useFormatter();
+  const [searchText, setSearchText] = useState('');
+  const matches = searchReference(DENSITIES, searchText, (density) => ({
+    title: density.name,
+    details: density.aliases,
+  }));
+
+  return (
+    <Sheet isList title={t('tools.converter.ingredient')} onClose={props.onClose}>
+      <PageControls>
+        <SearchField
+          label={t('tools.converter.searchIngredients')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </PageControls>
+      {matches.length === 0 ? (
+        <StatusView
+          icon={SearchX}
+          title={t('tools.converter.noIngredient')}
+          message={t('tools.converter.noIngredientMessage')}
+        />
+      ) : (
+        <PageBody>
+          <RowCard>
+            {matches.map((density) => (
+              <ActionRow
+                key={density.name}
+                title={density.name}
+                description={t('tools.converter.gramsPerCup', {
+                  grams: formatGrams(density.gramsPerCup),
+                })}
+                isChecked={density === props.ingredient}
+                trailing={density === props.ingredient ? <Icon source={Check} /> : null}
+                onPress={() => {
+                  props.onClose();
+                  props.onChange(density);
+                }}
+              />
+            ))}
+          </RowCard>
+        </PageBody>
+      )}
+    </Sheet>
+  );
+}
