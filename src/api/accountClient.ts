@@ -2,7 +2,7 @@ import { isEntitlement } from '@/lib/isEntitlement';
 import type { Entitlement } from '@/lib/tier';
 
 import { openEntitlementSocket, type EntitlementListener } from './entitlementSocket';
-import { ApiError, getApiErrorCode, isSessionEndedError, type Schemas } from './errors';
+import { ApiError, getApiErrorCode, getSessionEndCause, type Schemas } from './errors';
 import type { HttpClient, HttpRequest } from './httpClient';
 
 /** Each request rejects with an ApiError. */
@@ -33,7 +33,7 @@ export function createAccountClient(httpClient: HttpClient): AccountClient {
     try {
       return await httpClient.sendAuthenticated(request);
     } catch (error) {
-      if (!isSessionEndedError(error)) throw error;
+      if (getSessionEndCause(error) === null) throw error;
       return httpClient.send(request);
     }
   }

@@ -2,7 +2,7 @@ import { isEntitlement } from '@/lib/isEntitlement';
 import { computeReconnectDelayMs } from '@/lib/reconnectDelay';
 import type { Entitlement } from '@/lib/tier';
 
-import { isSessionEndedError, type Schemas } from './errors';
+import { getSessionEndCause, type Schemas, type SessionEndCause } from './errors';
 import type { HttpClient } from './httpClient';
 
 const CLOSE_CODES = {
@@ -13,8 +13,8 @@ const CLOSE_CODES = {
 
 export interface EntitlementListener {
   onEntitlement(entitlement: Entitlement): void;
-  /** The account was deleted, or its refresh token was rejected. No call follows this one. */
-  onSessionEnd(): void;
+  /** No call follows this one. */
+  onSessionEnd(cause: SessionEndCause): void;
 }
 
 /** Keeps a WebSocket to the server open, reconnecting with backoff. Returns the close function. */
@@ -34,10 +34,11 @@ export function openEntitlementSocket(
         : httpClient.readTokens());
       if (isClosed) return;
       if (tokens) socket = createSocket(tokens);
-      else listener.onSessionEnd();
+      else listener.onSessionEnd('not_authenticated');
     } catch (error) {
       if (isClosed) return;
-      if (isSessionEndedError(error)) listener.onSessionEnd();
+      const cause = getSessionEndCause(error);
+      if (cause) listener.onSessionEnd(cause);
       else scheduleReconnect(rejectedTokens);
     }
   }
@@ -63,7 +64,7 @@ export function openEntitlementSocket(
     };
     newSocket.onclose = ({ code }) => {
       if (isClosed || code === CLOSE_CODES.invalidMessage) return;
-      if (code === CLOSE_CODES.accountDeleted) listener.onSessionEnd();
+      if (code === CLOSE_CODES.accountDeleted) listener.onSessionEnd('account_deleted');
       else scheduleReconnect(code === CLOSE_CODES.notAuthenticated ? tokens : undefined);
     };
     return newSocket;

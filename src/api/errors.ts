@@ -18,8 +18,11 @@ export function getApiErrorCode(error: unknown): ApiErrorCode | null {
   return error instanceof ApiError ? error.code : null;
 }
 
-/** True when the stored tokens will never work again. Pass an error from after the refresh. */
-export function isSessionEndedError(error: unknown): boolean {
+/** Why stored tokens will never work again: a deleted account, or a rejected refresh token. */
+export type SessionEndCause = 'account_deleted' | 'not_authenticated';
+
+/** Takes the error of `sendAuthenticated` or `refreshTokens`. Null means the session may be valid. */
+export function getSessionEndCause(error: unknown): SessionEndCause | null {
   const code = getApiErrorCode(error);
-  return code === 'not_authenticated' || code === 'account_deleted';
+  return code === 'account_deleted' || code === 'not_authenticated' ? code : null;
 }

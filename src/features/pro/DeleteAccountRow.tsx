@@ -9,19 +9,20 @@ import { RowCard } from '@/ui/Card';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ActionRow } from '@/ui/Row';
 
-import { endSession } from './entitlementActions';
 import { describeRequestError } from './requestErrors';
+import { useEndSession } from './useEndSession';
 import { useExclusiveMutation } from './useExclusiveMutation';
 
 export function DeleteAccountRow(): ReactNode {
-  const services = useServices();
+  const { accountClient } = useServices();
+  const endSession = useEndSession();
   const hasServerSession = useHasServerSession();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const deletion = useExclusiveMutation(async () => {
     try {
-      await services.accountClient.deleteAccount();
-      await endSession(services);
+      await accountClient.deleteAccount();
+      await endSession('account_deleted');
       showNotice({ message: t('pro.deleteAccount.deleted') });
     } catch (error) {
       const reason = describeRequestError(error);

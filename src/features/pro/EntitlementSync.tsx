@@ -1,18 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
+import type { EntitlementListener } from '@/api/entitlementSocket';
 import { computeReconnectDelayMs } from '@/lib/reconnectDelay';
 import { useServices } from '@/state/appContext';
 import { retryFailedOperation, useCustomerId, useEntitlementStore } from '@/state/entitlement';
 import { useForegroundEffect } from '@/state/useForegroundEffect';
 import { useIsOnline } from '@/state/useIsOnline';
 
-import {
-  applyServerEntitlement,
-  endSession,
-  refreshEntitlement,
-  registerPurchase,
-} from './entitlementActions';
+import { applyServerEntitlement, refreshEntitlement, registerPurchase } from './entitlementActions';
+import { useEndSession } from './useEndSession';
 
 /** Keeps the stored entitlement in step with the server. With no purchase, it sends nothing. */
 export function EntitlementSync(): null {
@@ -65,14 +62,16 @@ function usePurchaseRegistration(isEnabled: boolean): void {
 function useLiveEntitlement(isEnabled: boolean): void {
   const services = useServices();
   const customerId = useCustomerId();
+  const endSession = useEffectEvent(useEndSession());
 
   useEffect(() => {
     if (!isEnabled || customerId === null) return;
-    // The request also covers a network that blocks WebSockets.
-    void refreshEntitlement(services);
-    return services.accountClient.watchEntitlement({
+    const listener: EntitlementListener = {
       onEntitlement: (entitlement) => void applyServerEntitlement(services, entitlement),
-      onSessionEnd: () => void endSession(services),
-    });
+      onSessionEnd: (cause) => void endSession(cause),
+    };
+    // The request also covers a network that blocks WebSockets.
+    void refreshEntitlement(services.accountClient, listener);
+    return services.accountClient.watchEntitlement(listener);
   }, [isEnabled, customerId, services]);
 }

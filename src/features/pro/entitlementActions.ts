@@ -1,4 +1,6 @@
-import { getApiErrorCode, isSessionEndedError } from '@/api/errors';
+import type { AccountClient } from '@/api/accountClient';
+import type { EntitlementListener } from '@/api/entitlementSocket';
+import { getApiErrorCode, getSessionEndCause } from '@/api/errors';
 import { t } from '@/i18n';
 import type { Entitlement } from '@/lib/tier';
 import type { StorePurchase } from '@/services/billing';
@@ -50,24 +52,19 @@ export async function registerPurchase(
   }
 }
 
-/** Never rejects: a request that fails leaves the tier as it is. */
-export async function refreshEntitlement(services: Services): Promise<void> {
+/** Asks the server once and reports to `listener`. A request that fails reports nothing. */
+export async function refreshEntitlement(
+  accountClient: AccountClient,
+  listener: EntitlementListener,
+): Promise<void> {
   const initialEntitlement = getCurrentEntitlement();
   // A purchase or a live update during the request is newer than its answer.
   const isStale = (): boolean => getCurrentEntitlement() !== initialEntitlement;
   try {
-    const answer = await services.accountClient.getEntitlement();
-    if (!isStale()) await applyServerEntitlement(services, answer);
+    const answer = await accountClient.getEntitlement();
+    if (!isStale()) listener.onEntitlement(answer);
   } catch (error) {
-    if (isSessionEndedError(error) && !isStale()) await endSession(services);
+    const cause = getSessionEndCause(error);
+    if (cause && !isStale()) listener.onSessionEnd(cause);
   }
-}
-
-/** Forgets the server account and keeps the tier, since the purchase still stands. */
-export async function endSession({ accountClient, secureStore }: Services): Promise<void> {
-  const entitlement = getCurrentEntitlement();
-  if (!entitlement?.customerId) return;
-  await saveEntitlement(secureStore, { ...entitlement, customerId: '', email: '' });
-  // The server rejects these tokens, so it is harmless if the secure store keeps them.
-  await accountClient.discardSession().catch(() => undefined);
 }
