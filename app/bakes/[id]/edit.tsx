@@ -1,0 +1,1 @@
+export { EditBakeScreen as default } from '@/features/bakes/editor/BakeEditorScreens';

@@ -1,0 +1,1 @@
+export { BakeDetailScreen as default } from '@/features/bakes/detail/BakeDetailScreen';

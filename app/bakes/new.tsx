@@ -1,0 +1,1 @@
+export { NewBakeScreen as default } from '@/features/bakes/editor/BakeEditorScreens';

@@ -1,0 +1,153 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { writeBakes } from '@/db/bakes';
+import { deleteDraft, saveDraft } from '@/db/drafts';
+import { useEditorSession } from '@/features/forms/useEditorSession';
+import { PhotoField } from '@/features/photos/PhotoField';
+import { usePhotoAttachments, type PhotoAttachments } from '@/features/photos/usePhotoAttachments';
+import { RestoredDraftBanner } from '@/features/recipes/editor/RestoredDraftBanner';
+import { t } from '@/i18n';
+import type { Bake } from '@/lib/bake';
+import { MAX_NOTES_LENGTH } from '@/lib/limits';
+import { useDatabase, useFormatter, useServices } from '@/state/appContext';
+import { showNotice } from '@/state/notice';
+import { Button } from '@/ui/Button';
+import { FormBody, FormToolbar } from '@/ui/FormBody';
+import { StackHeader } from '@/ui/Headers';
+import { Page, PageFooter } from '@/ui/Page';
+
+import { BAKE_DRAFT_QUERY_KEY } from '../log/DraftBanner';
+import type { BakeFormControl, BakeFormValues } from './bakeFormValues';
+import { createBakeSchema } from './bakeSchema';
+import { ChangeFields } from './ChangeFields';
+import { DateField } from './DateField';
+import type { EditorStart } from './editorStart';
+import { FormTextField } from './FormTextField';
+import { OriginBanner } from './OriginBanner';
+import { RatingField } from './RatingField';
+import { RecipeField } from './RecipeField';
+
+interface BakeEditorProps {
+  start: EditorStart;
+  onSaved: (bake: Bake) => void;
+}
+
+export function BakeEditor({ start, onSaved }: BakeEditorProps): ReactNode {
+  const [draftValues, setDraftValues] = useState(start.draftValues);
+  // The key gives "Start over" a new form, with no state left from the draft.
+  return (
+    <BakeEditorForm
+      key={draftValues ? 'draft' : 'initial'}
+      start={{ ...start, draftValues }}
+      onSaved={onSaved}
+      onDraftDeleted={() => setDraftValues(null)}
+    />
+  );
+}
+
+function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void }): ReactNode {
+  const { draftKey, draftValues, initialValues, storedBake } = props.start;
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const { decimalSeparator } = useFormatter();
+  const { getNow } = useServices().clock;
+  const isDraftRestored = draftValues !== null;
+
+  const form = useForm<BakeFormValues, unknown, Bake>({
+    defaultValues: draftValues ?? initialValues,
+    resolver: standardSchemaResolver(createBakeSchema({ decimalSeparator, getNow, storedBake })),
+  });
+  const { control } = form;
+
+  const attachments = usePhotoAttachments({
+    storedPhotos: initialValues.photos,
+    getPhotos: () => form.getValues('photos'),
+    setPhotos: (photos) => form.setValue('photos', photos, { shouldDirty: true }),
+    persistDraft: () => saveDraft(database, draftKey, form.getValues()),
+    isDraftRestored,
+  });
+
+  function releaseDraft(): void {
+    attachments.deleteUnsavedFiles();
+    void queryClient.invalidateQueries({ queryKey: BAKE_DRAFT_QUERY_KEY });
+  }
+
+  const session = useEditorSession({
+    form,
+    draftKey,
+    isDraftRestored,
+    write: (transaction, bake) => writeBakes(transaction, [bake]),
+    onSaved: props.onSaved,
+    onDiscarded: releaseDraft,
+  });
+
+  async function startOver(): Promise<void> {
+    try {
+      await deleteDraft(database, draftKey);
+    } catch {
+      showNotice({ message: t('common.error.save') });
+      return;
+    }
+    releaseDraft();
+    props.onDraftDeleted();
+  }
+
+  // With no recipe yet, choosing one is the first step; otherwise changing it is a rare last one.
+  const isRecipeFieldFirst = initialValues.snapshot.ingredients.length === 0;
+
+  return (
+    <Page>
+      <EditorHeader control={control} isNew={storedBake === null} />
+      <FormBody>
+        {isDraftRestored && <RestoredDraftBanner onStartOver={startOver} />}
+        <OriginBanner control={control} />
+        {isRecipeFieldFirst && <RecipeField form={form} />}
+        <RatingField control={control} />
+        <FormPhotos control={control} attachments={attachments} />
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('bakes.editor.notes')}
+          isLabelHidden
+          placeholder={t('bakes.editor.notesPlaceholder')}
+          maxLength={MAX_NOTES_LENGTH}
+          multiline
+        />
+        <ChangeFields form={form} />
+        {!isRecipeFieldFirst && <RecipeField form={form} />}
+      </FormBody>
+      <PageFooter>
+        <Button
+          label={t('bakes.editor.save')}
+          isBusy={session.isSaving || attachments.isImporting}
+          onPress={session.submit}
+        />
+      </PageFooter>
+      <FormToolbar />
+      {session.discardDialog}
+    </Page>
+  );
+}
+
+function EditorHeader({ control, isNew }: { control: BakeFormControl; isNew: boolean }): ReactNode {
+  const name = useWatch({ control, name: 'snapshot.name' });
+  return (
+    <StackHeader
+      isDismissal
+      label={name.trim() || undefined}
+      title={isNew ? t('bakes.logBake') : t('bakes.editor.editTitle')}
+      trailing={<DateField control={control} />}
+    />
+  );
+}
+
+function FormPhotos(props: { control: BakeFormControl; attachments: PhotoAttachments }): ReactNode {
+  const [photos, category] = useWatch({
+    control: props.control,
+    name: ['photos', 'snapshot.category'],
+  });
+  return <PhotoField photos={photos} category={category} attachments={props.attachments} />;
+}

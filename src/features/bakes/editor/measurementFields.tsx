@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+
+import { readMinutes, readOvenTemp, type FieldResult } from '@/features/forms/fieldReaders';
+import { t } from '@/i18n';
+import { ACTUAL_MINUTES_RANGE } from '@/lib/limits';
+import { toDurationText } from '@/lib/quantity';
+import type { Ingredient, RecipeSnapshot, Stage } from '@/lib/recipe';
+import { useFormatter } from '@/state/appContext';
+import { DEFAULT_MAX_FONT_SCALE } from '@/theme';
+import { DurationField } from '@/ui/DurationField';
+import { NumberField } from '@/ui/TextField';
+
+import type { BakeFormControl } from './bakeFormValues';
+import { readActualGrams } from './bakeSchema';
+import { MeasurementRow } from './MeasurementRow';
+
+const NUMBER_FIELD_WIDTH = 104;
+const DURATION_FIELD_WIDTH = 160;
+
+interface FieldProps {
+  control: BakeFormControl;
+  isPastSnapshot: boolean;
+}
+
+/** Widens a field with the system text size, so that its digits still fit. */
+function useScaledWidth(width: number): { width: number; maxWidth: '100%' } {
+  const fontScale = Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
+  return { width: width * Math.max(fontScale, 1), maxWidth: '100%' };
+}
+
+/** Returns "Recipe says 350 g", after `zeroText` for a value of 0, or null when nothing changed. */
+function describeChange(
+  result: FieldResult<number | null>,
+  recipe: { value: number; text: string; isPastSnapshot: boolean },
+  zeroText?: string,
+): string | null {
+  const value = result.error === undefined ? result.value : undefined;
+  if (value === recipe.value) return null;
+  const key = recipe.isPastSnapshot ? 'bakes.editor.recipeSaid' : 'bakes.editor.recipeSays';
+  const recipeText = t(key, { value: recipe.text });
+  return value === 0 ? `${zeroText} · ${recipeText}` : recipeText;
+}
+
+export function WeightField(
+  props: FieldProps & { ingredient: Ingredient; index: number },
+): ReactNode {
+  const { control, isPastSnapshot, ingredient, index } = props;
+  const { decimalSeparator, formatGrams, formatNumber } = useFormatter();
+  const { field, fieldState } = useController({ control, name: `weights.${index}` });
+  const changeText = describeChange(
+    readActualGrams(field.value, decimalSeparator),
+    { value: ingredient.grams, text: formatGrams(ingredient.grams), isPastSnapshot },
+    t('bakes.leftOut'),
+  );
+  return (
+    <MeasurementRow
+      name={ingredient.name}
+      changeText={changeText}
+      errorMessage={fieldState.error?.message}
+      onReset={() => field.onChange(formatNumber(ingredient.grams))}
+    >
+      <NumberField
+        ref={field.ref}
+        label={t('bakes.editor.gramsLabel', { name: ingredient.name })}
+        isLabelHidden
+        unit={t('bakes.editor.gramsUnit')}
+        value={field.value}
+        onChangeText={field.onChange}
+        isEmphasized={changeText !== null}
+        isInvalid={fieldState.invalid}
+        style={useScaledWidth(NUMBER_FIELD_WIDTH)}
+      />
+    </MeasurementRow>
+  );
+}
+
+export function OvenField(props: FieldProps & { snapshot: RecipeSnapshot }): ReactNode {
+  const { control, isPastSnapshot } = props;
+  const { ovenTemp, tempUnit } = props.snapshot;
+  const { decimalSeparator, formatNumber, formatTemperature } = useFormatter();
+  const { field, fieldState } = useController({ control, name: 'ovenTemp' });
+  const recipeText = ovenTemp === null ? '' : formatNumber(ovenTemp);
+  // A blank field means the recipe's temperature, which the placeholder shows.
+  const changeText =
+    ovenTemp === null || field.value.trim() === ''
+      ? null
+      : describeChange(readOvenTemp(field.value, tempUnit, decimalSeparator), {
+          value: ovenTemp,
+          text: formatTemperature(ovenTemp, tempUnit),
+          isPastSnapshot,
+        });
+  return (
+    <MeasurementRow
+      name={t('bakes.oven')}
+      changeText={changeText}
+      errorMessage={fieldState.error?.message}
+      onReset={() => field.onChange(recipeText)}
+    >
+      <NumberField
+        ref={field.ref}
+        label={t('bakes.editor.ovenLabel')}
+        isLabelHidden
+        unit={`°${tempUnit}`}
+        placeholder={recipeText}
+        value={field.value}
+        onChangeText={field.onChange}
+        isEmphasized={changeText !== null}
+        isInvalid={fieldState.invalid}
+        style={useScaledWidth(NUMBER_FIELD_WIDTH)}
+      />
+    </MeasurementRow>
+  );
+}
+
+export function StageField(props: FieldProps & { stage: Stage; index: number }): ReactNode {
+  const { control, isPastSnapshot, stage, index } = props;
+  const { decimalSeparator, formatDuration } = useFormatter();
+  const { field, fieldState } = useController({ control, name: `durations.${index}` });
+  const changeText = describeChange(
+    readMinutes(field.value, ACTUAL_MINUTES_RANGE, decimalSeparator),
+    { value: stage.minutes, text: formatDuration(stage.minutes), isPastSnapshot },
+    t('bakes.skipped'),
+  );
+  return (
+    <MeasurementRow
+      name={stage.name}
+      changeText={changeText}
+      errorMessage={fieldState.error?.message}
+      onReset={() => field.onChange(toDurationText(stage.minutes))}
+    >
+      <DurationField
+        ref={field.ref}
+        label={stage.name}
+        value={field.value}
+        onChange={field.onChange}
+        isEmphasized={changeText !== null}
+        style={useScaledWidth(DURATION_FIELD_WIDTH)}
+      />
+    </MeasurementRow>
+  );
+}
