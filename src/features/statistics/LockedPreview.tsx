@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { LockBadge } from '@/features/tier/LockBadge';
 import { t } from '@/i18n';
 import { radii, sizes } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { RowCard } from '@/ui/Card';
 import { SectionHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
+import { LockBadge } from '@/ui/LockBadge';
 import { Row } from '@/ui/Row';
 import { useColors } from '@/ui/useColors';
 

@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useJournalTotals } from '@/features/statistics/useJournalTotals';
-import { LockBadge } from '@/features/tier/LockBadge';
 import { t } from '@/i18n';
 import { useFormatter } from '@/state/appContext';
 import { useIsPro } from '@/state/entitlement';
@@ -19,6 +18,7 @@ import { Card } from '@/ui/Card';
 import { TabHeader } from '@/ui/Headers';
 import { Icon, type IconSource } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
+import { LockBadge } from '@/ui/LockBadge';
 import { Page, PageBody } from '@/ui/Page';
 import { useColors } from '@/ui/useColors';
 

@@ -12,7 +12,6 @@ import {
   CategoryIllustration,
   ILLUSTRATION_BACKGROUNDS,
 } from '@/features/photos/CategoryIllustration';
-import { LockBadge } from '@/features/tier/LockBadge';
 import { t } from '@/i18n';
 import { useIsPro } from '@/state/entitlement';
 import { radii, sizes, spacing } from '@/theme';
@@ -20,6 +19,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { StackHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
+import { LockBadge } from '@/ui/LockBadge';
 import { Page } from '@/ui/Page';
 
 import { ReferenceBrowser } from './ReferenceBrowser';
