@@ -5,13 +5,13 @@ import { t } from '@/i18n';
 import { useServices } from '@/state/appContext';
 import { useHasServerSession } from '@/state/entitlement';
 import { showNotice } from '@/state/notice';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { RowCard } from '@/ui/Card';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ActionRow } from '@/ui/Row';
 
 import { describeRequestError } from './requestErrors';
 import { useEndSession } from './useEndSession';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 export function DeleteAccountRow(): ReactNode {
   const { accountClient } = useServices();

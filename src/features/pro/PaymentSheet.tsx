@@ -26,8 +26,8 @@ export function PaymentSheet({ offer, failure, isPaying, ...props }: PaymentShee
   const price = offer.priceText;
   return (
     <Sheet title={t('pro.payment.title')} onClose={props.onClose}>
-      <Card tone="muted" style={[layout.wrappingRow, styles.offer]}>
-        <View style={layout.shrink}>
+      <Card tone="muted" style={layout.wrappingRow}>
+        <View style={styles.offerText}>
           <AppText variant="rowTitle">{t('pro.name')}</AppText>
           <AppText variant="small" color="onSurfaceVariant">
             {t('pro.payment.terms')}
@@ -62,5 +62,5 @@ export function PaymentSheet({ offer, failure, isPaying, ...props }: PaymentShee
 }
 
 const styles = StyleSheet.create({
-  offer: { justifyContent: 'space-between' },
+  offerText: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

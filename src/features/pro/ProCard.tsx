@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
   illustration: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,
+    overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: illustrationColors.rose,
   },

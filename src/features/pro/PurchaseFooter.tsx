@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { t } from '@/i18n';
 import type { BillingFailure } from '@/services/billing';
 import { useServices } from '@/state/appContext';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { PageFooter } from '@/ui/Page';
@@ -13,7 +14,6 @@ import { PageFooter } from '@/ui/Page';
 import { useEmailForm } from './EmailField';
 import { announceUnlock, unlockPurchase } from './entitlementActions';
 import { PaymentSheet } from './PaymentSheet';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 /** The price, and the payment sheet that it opens. The address outlives a closed sheet. */
 export function PurchaseFooter(): ReactNode {

@@ -4,13 +4,13 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { t } from '@/i18n';
 import { useServices } from '@/state/appContext';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 
 import { EmailField, type EmailValues } from './EmailField';
 import { describeRequestError } from './requestErrors';
 import { RestoreStepCard } from './RestoreStepCard';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 interface RestoreAddressStepProps {
   form: UseFormReturn<EmailValues>;

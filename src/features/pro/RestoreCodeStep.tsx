@@ -9,7 +9,9 @@ import { getApiErrorCode } from '@/api/errors';
 import { t } from '@/i18n';
 import { useServices } from '@/state/appContext';
 import { saveEntitlement } from '@/state/entitlement';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { sizes, spacing, textStyles } from '@/theme';
+import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { layout } from '@/ui/layout';
@@ -18,7 +20,6 @@ import { TextField } from '@/ui/TextField';
 import { announceUnlock } from './entitlementActions';
 import { describeRequestError } from './requestErrors';
 import { RestoreStepCard } from './RestoreStepCard';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 const codeFormSchema = z.object({
   code: z
@@ -67,8 +68,9 @@ export function RestoreCodeStep(props: RestoreCodeStepProps): ReactNode {
     <RestoreStepCard
       icon={MailCheck}
       title={t('pro.restore.code.title')}
-      message={t('pro.restore.code.message', { email })}
+      message={t('pro.restore.code.message')}
     >
+      <AppText variant="bodyStrong">{email}</AppText>
       <Controller
         control={form.control}
         name="code"
@@ -82,7 +84,10 @@ export function RestoreCodeStep(props: RestoreCodeStepProps): ReactNode {
             autoComplete="one-time-code"
             autoFocus
             inputStyle={styles.codeInput}
-            onChangeText={field.onChange}
+            onChangeText={(text) => {
+              if (isWrongCode) confirmation.reset();
+              field.onChange(text);
+            }}
             onSubmitEditing={confirmCode}
           />
         )}

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { t } from '@/i18n';
 import type { BillingFailure } from '@/services/billing';
 import { useServices } from '@/state/appContext';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 
 import { announceUnlock, unlockPurchase } from './entitlementActions';
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 type StoreRestoreFailure = BillingFailure | 'notFound';
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { FREE_RECORD_LIMITS } from '@/lib/tier';
 import { useIsPro } from '@/state/entitlement';
+import { AppText } from '@/ui/AppText';
 import { StackHeader } from '@/ui/Headers';
 import { goBack } from '@/ui/navigation';
 import { Page, PageBody } from '@/ui/Page';
@@ -43,6 +44,9 @@ export function UpgradeScreen(): ReactNode {
               message={t(`pro.upgrade.reason.${reason ?? 'none'}.message`, FREE_RECORD_LIMITS)}
             />
             <BenefitList reason={reason} />
+            <AppText variant="smallStrong" color="onSurfaceVariant" align="center">
+              {t('pro.payment.terms')}
+            </AppText>
           </PageBody>
           <PurchaseFooter />
         </>

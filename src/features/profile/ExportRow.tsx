@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { serializeJournal } from '@/db/journalExport';
-import { useExclusiveMutation } from '@/features/pro/useExclusiveMutation';
 import { t } from '@/i18n';
 import { buildFileChunks, buildFileName, COLLECTION_NAMES } from '@/lib/journalFile/format';
 import { useDatabase, useServices } from '@/state/appContext';
 import { showNotice } from '@/state/notice';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { sizes } from '@/theme';
 import { ActionRow } from '@/ui/Row';
 

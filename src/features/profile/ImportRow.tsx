@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import type { Database } from '@/db/database';
 import { previewImport } from '@/db/journalImport';
-import { useExclusiveMutation } from '@/features/pro/useExclusiveMutation';
 import { t } from '@/i18n';
 import { BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES } from '@/lib/journalFile/format';
 import { parseJournalFile } from '@/lib/journalFile/parse';
@@ -12,6 +11,7 @@ import { InvalidFileError } from '@/lib/journalFile/problems';
 import type { PickedFile } from '@/services/fileExchange';
 import { useDatabase, useServices } from '@/state/appContext';
 import { showNotice } from '@/state/notice';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { ActionRow } from '@/ui/Row';
 
 import { ImportSheet, type CheckedFile } from './ImportSheet';

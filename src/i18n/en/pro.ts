@@ -13,7 +13,7 @@ export const pro = {
   },
   owned: {
     title: 'You have Pro',
-    message: 'Everything in Crumbnote is unlocked on this phone.',
+    message: 'Thank you for supporting Crumbnote.',
     action: 'Continue',
   },
   storage: {
@@ -37,15 +37,15 @@ export const pro = {
         message: 'Room for a lifetime of recipes, and help with the next one.',
       },
       recipes: {
-        title: 'Your recipe box is full',
-        message: 'The free journal holds {{recipes}} recipes. Pro has room for them all.',
+        title: 'Make room for more recipes',
+        message: 'The free journal holds {{recipes}} recipes. Pro has no limit.',
       },
       bakes: {
         title: 'Keep the log going',
-        message: 'The free journal holds {{bakes}} bakes. Pro has room for them all.',
+        message: 'The free journal holds {{bakes}} bakes. Pro has no limit.',
       },
       troubleshooting: {
-        title: 'Find out what went wrong',
+        title: 'Fix the next bake',
         message: 'This fix is in the full guide, which comes with Pro.',
       },
       altitude: {
@@ -103,7 +103,7 @@ export const pro = {
     },
     code: {
       title: 'Check your e-mail',
-      message: 'If {{email}} bought Pro, a code is on its way. It works for 10 minutes.',
+      message: 'If this address bought Pro, a code is on its way. It works for 10 minutes.',
       label: '6-digit code',
       invalid: 'Enter the 6 digits from the e-mail.',
       confirm: 'Restore Pro',
