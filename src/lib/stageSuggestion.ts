@@ -1,7 +1,6 @@
 import type { StageKind } from './recipe';
 import { normalizeSearchText } from './search';
 
-/** The first match wins: "Second rise" is a proof, and "Mix and rest" is a mix. */
 const RULES: [pattern: RegExp, kind: StageKind][] = [
   [/\b(pre-?heat|feed|egg wash)/, 'other'],
   [/\b(proof|prove|proving|retard|(second|2nd|final) (rise|ferment)|cold ferment)/, 'proof'],
@@ -12,7 +11,11 @@ const RULES: [pattern: RegExp, kind: StageKind][] = [
   [/\b(rest|autolys|chill|cool|fridge|refrigerat|freez|soak)/, 'rest'],
 ];
 
+/** The earliest keyword decides, since a name leads with its verb: "Bake the rolls" is a bake. */
 export function suggestStageKind(name: string): StageKind {
   const text = normalizeSearchText(name);
-  return RULES.find(([pattern]) => pattern.test(text))?.[1] ?? 'other';
+  const matches = RULES.map(([pattern, kind]) => ({ index: text.search(pattern), kind }))
+    .filter((match) => match.index >= 0)
+    .sort((first, second) => first.index - second.index);
+  return matches[0]?.kind ?? 'other';
 }

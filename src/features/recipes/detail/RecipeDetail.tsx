@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,18 +9,21 @@ import { StageList } from '@/features/timers/StageList';
 import { t } from '@/i18n';
 import { createUnmodifiedSetup, resolveBakedRecipe, type Bake } from '@/lib/bake';
 import { sumBy } from '@/lib/numbers';
-import type { Recipe } from '@/lib/recipe';
+import type { Recipe, Stage } from '@/lib/recipe';
 import { useFormatter } from '@/state/appContext';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
-import { Card, RowCard } from '@/ui/Card';
+import { Card } from '@/ui/Card';
 import { SectionHeader, StackHeader } from '@/ui/Headers';
 import { Page, PageBody, PageFooter } from '@/ui/Page';
-import { ActionRow } from '@/ui/Row';
 
 import { IngredientsSection } from './IngredientsSection';
 import { RecipeMenu } from './RecipeMenu';
+
+// A longer yield would push the oven temperature out of the header's two lines.
+const MAX_HEADER_YIELD_LENGTH = 16;
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface RecipeDetailProps {
   recipe: Recipe;
@@ -31,22 +33,23 @@ export interface RecipeDetailProps {
 }
 
 export function RecipeDetail({ recipe, bakeCount, sourceBake }: RecipeDetailProps): ReactNode {
-  const { formatDuration, formatNumber, formatTemperature } = useFormatter();
+  const { formatNumber, formatTemperature } = useFormatter();
   const [factor, setFactor] = useState(1);
 
   const setup = sourceBake ?? createUnmodifiedSetup(recipe);
   const { ovenTemp, tempUnit, stages: allStages } = resolveBakedRecipe(setup);
   const stages = allStages.filter((stage) => stage.minutes > 0);
-  const totalTime = formatDuration(sumBy(stages, (stage) => stage.minutes));
   const logBakePath = buildLogBakePath(recipe.id, factor, sourceBake);
   const openEditor = (): void => router.navigate(`/recipes/${recipe.id}/edit`);
 
   const factorText =
     factor === 1 ? '' : t('recipes.scale.factor', { factor: formatNumber(factor) });
+  const yieldText = `${recipe.yieldText} ${factorText}`.trim();
+  const isYieldInHeader = recipe.yieldText.length <= MAX_HEADER_YIELD_LENGTH;
   const headerTexts = [
     t(`common.category.${recipe.category}`),
-    `${recipe.yieldText} ${factorText}`.trim(),
-    ovenTemp === null ? '' : formatTemperature(ovenTemp, tempUnit),
+    isYieldInHeader && yieldText,
+    ovenTemp !== null && formatTemperature(ovenTemp, tempUnit).replace(' ', NO_BREAK_SPACE),
   ];
 
   return (
@@ -62,40 +65,25 @@ export function RecipeDetail({ recipe, bakeCount, sourceBake }: RecipeDetailProp
         ) : (
           <CompareSummaryCard recipeId={recipe.id} />
         )}
+        {!isYieldInHeader && (
+          <AppText color="onSurfaceVariant">{t('recipes.detail.makes', { yieldText })}</AppText>
+        )}
         <IngredientsSection
           setup={setup}
           factor={factor}
           onFactorChange={setFactor}
           onEdit={openEditor}
         />
-        {stages.length > 0 && (
-          <>
-            <SectionHeader
-              title={t('recipes.sections.stages')}
-              trailing={
-                <AppText variant="small" color="onSurfaceVariant">
-                  {t('recipes.detail.totalTime', { duration: totalTime })}
-                </AppText>
-              }
-            />
-            <StageList
-              recipeId={recipe.id}
-              recipeName={recipe.name}
-              stages={stages}
-              logBakePath={logBakePath}
-            />
-          </>
-        )}
-        {stages.length === 0 && !sourceBake && (
-          <RowCard>
-            <ActionRow
-              icon={Plus}
-              title={t('recipes.detail.addStages')}
-              description={t('recipes.detail.addStagesHint')}
-              onPress={openEditor}
-            />
-          </RowCard>
-        )}
+        <SectionHeader
+          title={t('recipes.sections.stages')}
+          trailing={<TotalTime stages={stages} />}
+        />
+        <StageList
+          recipeId={recipe.id}
+          recipeName={recipe.name}
+          stages={stages}
+          logBakePath={logBakePath}
+        />
         {recipe.notes !== '' && (
           <>
             <SectionHeader title={t('recipes.sections.notes')} />
@@ -122,6 +110,17 @@ export function RecipeDetail({ recipe, bakeCount, sourceBake }: RecipeDetailProp
         </View>
       </PageFooter>
     </Page>
+  );
+}
+
+function TotalTime({ stages }: { stages: Stage[] }): ReactNode {
+  const { formatDuration } = useFormatter();
+  if (stages.length === 0) return null;
+  const duration = formatDuration(sumBy(stages, (stage) => stage.minutes));
+  return (
+    <AppText variant="small" color="onSurfaceVariant">
+      {t('recipes.detail.totalTime', { duration })}
+    </AppText>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FieldResult } from '@/features/forms/fieldReaders';
 import { t } from '@/i18n';
@@ -8,7 +8,7 @@ import { sumFlourGrams } from '@/lib/formula';
 import { useFormatter } from '@/state/appContext';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
-import { RowCard } from '@/ui/Card';
+import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { layout } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
@@ -71,9 +71,9 @@ export function ScaleSheet({ setup, factor, onChange, onClose }: ScaleSheetProps
 
   return (
     <Sheet title={t('recipes.scale.title')} onClose={onClose}>
-      <RowCard>
+      <Card tone="muted" style={styles.preview}>
         <FormulaTotals ingredients={previewIngredients} unscaledIngredients={storedIngredients} />
-      </RowCard>
+      </Card>
       <ChipGroup
         isScrollable
         accessibilityLabel={t('recipes.scale.quickChoices')}
@@ -102,3 +102,5 @@ export function ScaleSheet({ setup, factor, onChange, onClose }: ScaleSheetProps
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ preview: { padding: 0, overflow: 'hidden' } });

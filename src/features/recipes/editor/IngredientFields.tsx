@@ -10,12 +10,13 @@ import { FieldError, NumberField, TextField } from '@/ui/TextField';
 
 import { bindField, bindNextKey } from './bindField';
 import { IngredientTag } from './IngredientTag';
-import { TAG_WIDTH } from './RowTag';
+import { BlankTag } from './RowTag';
 import type { FormRowProps } from './useFormRows';
 
 // Both widths grow with the system text size, until the row wraps.
 const MIN_NAME_WIDTH = 100;
 const GRAMS_WIDTH = 82;
+const FIELD_GAP = 6;
 
 export const IngredientFields = memo(function IngredientFields({
   form,
@@ -62,7 +63,7 @@ export const IngredientFields = memo(function IngredientFields({
             style={{ width: GRAMS_WIDTH * fontScale }}
           />
           {isLast ? (
-            <View style={styles.tagSpacer} />
+            <BlankTag />
           ) : (
             <IngredientTag form={form} actions={actions} index={index} name={name.field.value} />
           )}
@@ -75,11 +76,8 @@ export const IngredientFields = memo(function IngredientFields({
   );
 });
 
-const FIELD_GAP = 6;
-
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: FIELD_GAP },
   amount: { flexDirection: 'row', gap: FIELD_GAP },
-  tagSpacer: { width: TAG_WIDTH },
 });

@@ -1,11 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
-import { radii, sizes, spacing, type ColorName } from '@/theme';
+import { borderWidths, radii, sizes, spacing, type ColorName } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Icon, type IconSource } from '@/ui/Icon';
@@ -16,7 +17,7 @@ import { useColors } from '@/ui/useColors';
 
 import type { FormRowProps } from './useFormRows';
 
-export const TAG_WIDTH = 52;
+const TAG_WIDTH = 52;
 const TAG_ICON_SIZE = 17;
 
 const TONES = {
@@ -84,6 +85,18 @@ export function RowTag(props: RowTagProps): ReactNode {
   );
 }
 
+/** Stands in for the tag of a blank row, so that the row's fields line up with the others. */
+export function BlankTag(): ReactNode {
+  const colors = useColors();
+  return (
+    <View
+      style={[layout.centered, styles.tag, styles.blankTag, { borderColor: colors.outlineVariant }]}
+    >
+      <Icon source={Tag} color="fieldOutline" size={TAG_ICON_SIZE} />
+    </View>
+  );
+}
+
 function MoveButtons({ actions, index }: RowPosition): ReactNode {
   const total = actions.countMovableRows();
   if (total < 2) return null;
@@ -116,5 +129,6 @@ function MoveButtons({ actions, index }: RowPosition): ReactNode {
 
 const styles = StyleSheet.create({
   tag: { minWidth: TAG_WIDTH, minHeight: sizes.field, borderRadius: radii.field },
+  blankTag: { borderWidth: borderWidths.thick, borderStyle: 'dashed' },
   moveButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

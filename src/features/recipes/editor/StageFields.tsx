@@ -9,6 +9,7 @@ import { t } from '@/i18n';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
 import { sizes, spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
+import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { DurationField } from '@/ui/DurationField';
 import { Icon } from '@/ui/Icon';
@@ -38,15 +39,17 @@ export const StageFields = memo(function StageFields({
   return (
     <Card style={[styles.card, isLast && [styles.blankCard, { borderColor: colors.fieldOutline }]]}>
       <Sortable.Handle mode={isLast ? 'fixed-order' : 'draggable'}>
-        {/* A screen reader reorders with the Move buttons in the tag's sheet. */}
-        <View aria-hidden testID="stage-handle" style={[layout.centered, styles.handle]}>
-          {!isLast && (
-            <AppText variant="number" color="timer" selectable={false}>
-              {number}
-            </AppText>
-          )}
-          <Icon source={isLast ? Plus : GripHorizontal} color="onSurfaceVariant" />
-        </View>
+        {isLast ? (
+          <IconButton
+            variant="text"
+            icon={Plus}
+            label={t('recipes.stage.add')}
+            onPress={() => form.setFocus(`stages.${index}.name`)}
+            style={styles.handle}
+          />
+        ) : (
+          <DragHandle number={number} />
+        )}
       </Sortable.Handle>
       <View style={[layout.grow, styles.fields]}>
         <View style={styles.nameRow}>
@@ -55,7 +58,7 @@ export const StageFields = memo(function StageFields({
             {...bindNextKey(() => form.setFocus(isLast ? 'notes' : `stages.${index}.duration`))}
             label={t('recipes.stage.nameLabel', { number })}
             isLabelHidden
-            placeholder={t('recipes.stage.placeholder')}
+            placeholder={isLast ? t('recipes.stage.add') : t('recipes.stage.namePlaceholder')}
             maxLength={MAX_NAME_LENGTH}
             style={layout.grow}
           />
@@ -68,6 +71,18 @@ export const StageFields = memo(function StageFields({
     </Card>
   );
 });
+
+/** Hidden from a screen reader, which reorders with the Move buttons in the tag's sheet. */
+function DragHandle({ number }: { number: number }): ReactNode {
+  return (
+    <View aria-hidden testID="stage-handle" style={[layout.centered, styles.handle]}>
+      <AppText variant="number" color="timer" selectable={false}>
+        {number}
+      </AppText>
+      <Icon source={GripHorizontal} color="onSurfaceVariant" />
+    </View>
+  );
+}
 
 function StageDetailFields({ form, index }: Pick<FormRowProps, 'form' | 'index'>): ReactNode {
   const { control } = form;

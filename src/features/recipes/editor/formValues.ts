@@ -123,6 +123,6 @@ export function isBlankForm(values: RecipeValues): boolean {
   );
 }
 
-function areBlank(...texts: string[]): boolean {
+export function areBlank(...texts: string[]): boolean {
   return texts.every((text) => text.trim() === '');
 }

@@ -21,6 +21,7 @@ import type { DecimalSeparator } from '@/lib/quantity';
 import type { Ingredient, Stage } from '@/lib/recipe';
 
 import {
+  areBlank,
   isBlankRow,
   recipeValuesSchema,
   resolveIngredientType,
@@ -86,7 +87,9 @@ function readStages(
       filledIndex < MAX_STAGE_COUNT
         ? readRequiredText(row.name, MAX_NAME_LENGTH, t('recipes.stage.nameRequired'))
         : { error: t('recipes.stage.tooMany', { max: MAX_STAGE_COUNT }) };
-    const minutes = readMinutes(row.duration, STAGE_MINUTES_RANGE, separator);
+    const minutes = areBlank(row.duration.hours, row.duration.minutes)
+      ? { error: t('recipes.stage.durationRequired') }
+      : readMinutes(row.duration, STAGE_MINUTES_RANGE, separator);
     const instruction = readText(row.instruction, MAX_INSTRUCTION_LENGTH);
     const path = ['stages', rowIndex];
     return {

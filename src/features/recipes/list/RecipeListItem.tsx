@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RecipeSummary } from '@/db/recipeSummaries';
 import { BakePicture } from '@/features/photos/BakePicture';
 import { t } from '@/i18n';
+import type { Formatter } from '@/lib/format';
 import { useFormatter } from '@/state/appContext';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
@@ -15,51 +16,58 @@ import { Stars } from '@/ui/RatingStars';
 const STAR_SIZE = 15;
 
 export function RecipeListItem({ summary }: { summary: RecipeSummary }): ReactNode {
-  const { formatCount, formatDay, formatOneDecimal } = useFormatter();
-  const { name, bakeCount, averageRating, lastBakedAt } = summary;
+  const history = describeHistory(summary, useFormatter());
   const categoryText = t(`common.category.${summary.category}`);
-  const rating = averageRating === null ? null : formatOneDecimal(averageRating);
-  const historyTexts =
-    lastBakedAt === null
-      ? [t('recipes.list.notBaked')]
-      : [
-          t('common.bakeCount', { count: bakeCount, total: formatCount(bakeCount) }),
-          t('recipes.list.lastBaked', { day: formatDay(lastBakedAt) }),
-        ];
-  const ratingTexts = rating === null ? [] : [t('recipes.list.averageRating', { rating })];
+  const spokenHistory = history
+    ? [t('recipes.list.averageRating', { rating: history.rating }), history.count, history.lastDay]
+    : [t('recipes.list.notBaked')];
 
   return (
     <Card
-      accessibilityLabel={[name, categoryText, ...ratingTexts, ...historyTexts].join('. ')}
+      accessibilityLabel={[summary.name, categoryText, ...spokenHistory].join('. ')}
       onPress={() => router.navigate(`/recipes/${summary.id}`)}
       style={styles.card}
     >
       <BakePicture photo={summary.coverPhoto ?? undefined} category={summary.category} />
       <View style={[layout.grow, styles.text]}>
         <AppText variant="label">{categoryText}</AppText>
-        <AppText variant="cardTitle" numberOfLines={2}>
-          {name}
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {summary.name}
         </AppText>
         <View style={styles.history}>
-          {rating !== null && (
-            <>
+          {history && (
+            <View style={styles.rating}>
               <Stars filledCount={1} totalCount={1} size={STAR_SIZE} />
-              <AppText variant="smallStrong">{rating}</AppText>
-            </>
+              <AppText variant="small" color="onSurfaceVariant" style={layout.shrink}>
+                <AppText variant="smallStrong">{history.rating}</AppText> · {history.count}
+              </AppText>
+            </View>
           )}
-          {historyTexts.map((text, index) => (
-            <AppText key={index} variant="small" color="onSurfaceVariant">
-              {index < historyTexts.length - 1 ? `· ${text} ·` : text}
-            </AppText>
-          ))}
+          <AppText variant="small" color="onSurfaceVariant">
+            {history?.lastDay ?? t('recipes.list.notBaked')}
+          </AppText>
         </View>
       </View>
     </Card>
   );
 }
 
+/** Returns null for a recipe with no bakes. */
+function describeHistory(
+  { averageRating, bakeCount, lastBakedAt }: RecipeSummary,
+  { formatCount, formatDay, formatOneDecimal }: Formatter,
+): { rating: string; count: string; lastDay: string } | null {
+  if (averageRating === null || lastBakedAt === null) return null;
+  return {
+    rating: formatOneDecimal(averageRating),
+    count: t('common.bakeCount', { count: bakeCount, total: formatCount(bakeCount) }),
+    lastDay: t('recipes.list.lastBaked', { day: formatDay(lastBakedAt) }),
+  };
+}
+
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: 10 },
   text: { gap: 2 },
-  history: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: spacing.xs },
+  history: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  rating: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
 });
