@@ -17,9 +17,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
-// react-native-modal uses InteractionManager, whose deprecation notice would fill the output.
+const IGNORED_WARNINGS = [
+  // react-native-modal uses this API.
+  'InteractionManager has been deprecated',
+  // react-native-sortables reads the scroll view's native tag, which Jest lacks.
+  'animatedRef is not initialized in useScrollOffset',
+];
 const { warn } = console;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated'))
-    warn(message, ...details);
+  if (!IGNORED_WARNINGS.some((text) => String(message).includes(text))) warn(message, ...details);
 };

@@ -50,16 +50,18 @@ export async function writeBakes(transaction: SqlExecutor, bakes: Bake[]): Promi
   );
   const photosJson = JSON.stringify(bakes.map(({ id, photos }) => ({ id, photos })));
 
+  // The JSONB copy is parsed once a bake, not once a column.
   // "WHERE true" stops SQLite from parsing ON CONFLICT as a join constraint.
   await transaction.query(
-    `INSERT INTO bakes (
+    `WITH bake AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO bakes (
        id, recipe_id, baked_at, rating, notes, snapshot, actual_oven_temp, actual_stage_minutes,
        created_at, updated_at)
      SELECT value ->> 'id', (SELECT recipes.id FROM recipes WHERE recipes.id = value ->> 'recipeId'),
        value ->> 'bakedAt', value ->> 'rating', value ->> 'notes', value -> 'snapshot',
        value ->> 'actualOvenTemp', value -> 'actualStageMinutes',
        value ->> 'createdAt', value ->> 'updatedAt'
-     FROM json_each(?) WHERE true
+     FROM bake WHERE true
      ON CONFLICT (id) DO UPDATE SET
        recipe_id = excluded.recipe_id, baked_at = excluded.baked_at, rating = excluded.rating,
        notes = excluded.notes, snapshot = excluded.snapshot,

@@ -42,18 +42,29 @@ export function useEditorSession<Values extends FieldValues, Output>(
   // A ref, because a second tap and the navigation after a save both come before the next render.
   const phaseRef = useRef<'editing' | 'saving' | 'closed'>('editing');
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          if (phaseRef.current !== 'editing') return;
-          // The form still holds the input after a failed draft write, and Save reports failures.
-          saveDraft(database, draftKey, values).catch(() => undefined);
-        },
-      }),
-    [database, draftKey, form],
-  );
+  useEffect(() => {
+    // One write at a time, with the newest values, so that Save never waits behind a backlog.
+    let isWriting = false;
+    let isStale = false;
+
+    async function writeDraft(): Promise<void> {
+      isStale = true;
+      if (isWriting) return;
+      isWriting = true;
+      while (isStale && phaseRef.current === 'editing') {
+        isStale = false;
+        // The form still holds the input after a failed draft write, and Save reports failures.
+        await saveDraft(database, draftKey, form.getValues()).catch(() => undefined);
+      }
+      isWriting = false;
+    }
+
+    const unsubscribe = form.subscribe({ formState: { values: true }, callback: writeDraft });
+    return () => {
+      isStale = false;
+      unsubscribe();
+    };
+  }, [database, draftKey, form]);
 
   const hasUnsavedInput = form.formState.isDirty || options.isDraftRestored;
 
