@@ -73,7 +73,7 @@ def run_server(environment: dict[str, str], log_path: Path) -> Iterator[str]:
     port = find_free_port()
     base_url = f"http://127.0.0.1:{port}"
     with run_dev_command(["serve", "--host=127.0.0.1", f"--port={port}"], environment, log_path):
-        wait_until(lambda: is_responding(f"{base_url}/health"))
+        wait_until(lambda: is_responding(base_url))
         yield base_url
 
 
