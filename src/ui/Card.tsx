@@ -38,6 +38,7 @@ export function Card(props: CardProps): ReactNode {
       backgroundColor: colors[FILL_COLORS[tone]],
       borderColor: tone === 'muted' ? colors.surfaceVariant : colors.outline,
     },
+    isRaised && styles.raised,
     style,
   ];
 
@@ -80,5 +81,6 @@ export function RowCard({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderWidth: borderWidths.thick, borderRadius: radii.card, padding: spacing.card },
+  raised: { marginBottom: spacing.xs },
   rowCard: { padding: 0, overflow: 'hidden' },
 });

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     gap: spacing.md,
     minHeight: sizes.field,
     paddingHorizontal: spacing.gap,
