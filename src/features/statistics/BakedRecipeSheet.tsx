@@ -9,11 +9,9 @@ import { useFormatter } from '@/state/appContext';
 import { usePagedQuery } from '@/state/queries';
 import { RowCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { PageControls } from '@/ui/Page';
 import { PagedList } from '@/ui/PagedList';
 import { ActionRow } from '@/ui/Row';
-import { SearchField } from '@/ui/SearchField';
-import { Sheet } from '@/ui/Sheet';
+import { SearchSheet } from '@/ui/SearchSheet';
 import { StatusView } from '@/ui/StatusView';
 
 import { formatBakeCount } from './statisticsText';
@@ -41,14 +39,13 @@ export function BakedRecipeSheet(props: BakedRecipeSheetProps): ReactNode {
   );
 
   return (
-    <Sheet isList title={t('statistics.rating.chooseRecipe')} onClose={onClose}>
-      <PageControls>
-        <SearchField
-          label={t('statistics.rating.searchRecipes')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </PageControls>
+    <SearchSheet
+      title={t('statistics.rating.chooseRecipe')}
+      searchLabel={t('statistics.rating.searchRecipes')}
+      searchText={searchText}
+      onSearch={setSearchText}
+      onClose={onClose}
+    >
       <PagedList
         query={query}
         keyExtractor={(recipe) => recipe.id}
@@ -77,6 +74,6 @@ export function BakedRecipeSheet(props: BakedRecipeSheetProps): ReactNode {
           </RowCard>
         )}
       />
-    </Sheet>
+    </SearchSheet>
   );
 }

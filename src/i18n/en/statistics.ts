@@ -2,7 +2,7 @@ export const statistics = {
   label: 'Your record',
   title: 'Statistics',
   emptyTitle: 'No bakes yet',
-  emptyMessage: 'Log a bake and your numbers will start here.',
+  emptyMessage: 'Your ratings and totals will show here once you log a bake.',
   logBake: 'Log a bake',
   chartsError: 'The charts couldn’t be loaded.',
   bakesLogged: 'Bakes logged',

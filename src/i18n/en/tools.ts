@@ -94,7 +94,7 @@ export const tools = {
     promptMessage: 'Enter your elevation to see what to change.',
     at: 'At {{feet}} ft · {{metres}} m',
     noAdjustment: 'No adjustment needed',
-    noAdjustmentMessage: 'Recipes work as written below 3,000 ft (915 m).',
+    noAdjustmentMessage: 'Changes start at 3,000 ft (915 m).',
     oven: 'Oven',
     leavening: 'Leavening',
     sugar: 'Sugar',

@@ -1,4 +1,3 @@
-import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +13,9 @@ import { useFormatter } from '@/state/appContext';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
-import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
+
+import { MountainRange } from './MountainRange';
 
 export function AdjustmentCard({ elevationFeet }: { elevationFeet: number | null }): ReactNode {
   const { formatCount } = useFormatter();
@@ -51,7 +51,7 @@ export function AdjustmentCard({ elevationFeet }: { elevationFeet: number | null
 function Message({ title, text }: { title: string; text: string }): ReactNode {
   return (
     <View style={[layout.tightStack, styles.message]}>
-      <Icon source={Mountain} color="onPro" size={36} />
+      <MountainRange />
       <AppText variant="heading" color="onPro">
         {title}
       </AppText>
@@ -112,7 +112,7 @@ function Figure(props: { label: string; value: string; detail: string }): ReactN
 const styles = StyleSheet.create({
   // The height of the grid state, so that the field below stays still while the baker types.
   card: { minHeight: 206, gap: spacing.md, marginBottom: spacing.xs },
-  message: { flexGrow: 1, justifyContent: 'flex-end' },
+  message: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   figure: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -9,17 +9,19 @@ export interface ConversionText {
   /** What was converted. */
   source: string;
   result: string;
+  unit: string;
   /** The result in other terms. */
   detail: string;
 }
 
-const MAX_DISPLAY_LENGTH = 9;
+/** The longest result that fits the narrowest screen at the display size. */
+const MAX_DISPLAY_LENGTH = 5;
 
-export function ConversionCard({ source, result, detail }: ConversionText): ReactNode {
+export function ConversionCard({ source, result, unit, detail }: ConversionText): ReactNode {
   return (
     <Card
       tone="highlight"
-      accessibilityLabel={`${source}: ${result}. ${detail}`}
+      accessibilityLabel={`${source}: ${result} ${unit}. ${detail}`}
       style={styles.card}
     >
       <AppText variant="bodyStrong" color="onHighlightVariant">
@@ -33,6 +35,7 @@ export function ConversionCard({ source, result, detail }: ConversionText): Reac
           adjustsFontSizeToFit
         >
           {result}
+          <AppText variant="numberLarge" color="onHighlight">{` ${unit}`}</AppText>
         </AppText>
       </View>
       <AppText variant="rowTitle" color="onHighlight">

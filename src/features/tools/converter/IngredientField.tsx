@@ -8,11 +8,10 @@ import { searchReference } from '@/lib/referenceSearch';
 import { useFormatter } from '@/state/appContext';
 import { RowCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { PageBody, PageControls } from '@/ui/Page';
+import { PageBody } from '@/ui/Page';
 import { ActionRow } from '@/ui/Row';
-import { SearchField } from '@/ui/SearchField';
+import { SearchSheet } from '@/ui/SearchSheet';
 import { SelectField } from '@/ui/SelectField';
-import { Sheet } from '@/ui/Sheet';
 import { StatusView } from '@/ui/StatusView';
 
 interface IngredientFieldProps {
@@ -43,14 +42,13 @@ function IngredientSheet(props: IngredientFieldProps & { onClose: () => void }):
   }));
 
   return (
-    <Sheet isList title={t('tools.converter.ingredient')} onClose={props.onClose}>
-      <PageControls>
-        <SearchField
-          label={t('tools.converter.searchIngredients')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </PageControls>
+    <SearchSheet
+      title={t('tools.converter.ingredient')}
+      searchLabel={t('tools.converter.searchIngredients')}
+      searchText={searchText}
+      onSearch={setSearchText}
+      onClose={props.onClose}
+    >
       {matches.length === 0 ? (
         <StatusView
           icon={SearchX}
@@ -78,6 +76,6 @@ function IngredientSheet(props: IngredientFieldProps & { onClose: () => void }):
           </RowCard>
         </PageBody>
       )}
-    </Sheet>
+    </SearchSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { DEFAULT_DENSITY } from '@/data/densities';
 import { t } from '@/i18n';
@@ -13,16 +12,13 @@ import {
 } from '@/lib/measures';
 import { useFormatter } from '@/state/appContext';
 import { AppText } from '@/ui/AppText';
-import { Chip } from '@/ui/Chip';
-import { layout } from '@/ui/layout';
 import { NumberField } from '@/ui/TextField';
 
 import { ConversionCard } from './ConversionCard';
+import { FractionChips } from './FractionChips';
 import { IngredientField } from './IngredientField';
 import { describeConversion, readAmount } from './measureText';
 import { UnitPair, type Units } from './UnitPair';
-
-const CHIP_FRACTIONS = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4];
 
 function getUnitSymbol(unit: MeasureUnit): string {
   return t(`tools.converter.unit.${unit}`);
@@ -43,7 +39,8 @@ export function MeasureConverter(): ReactNode {
             from: t(`tools.converter.unitName.${units.from}`),
             to: t(`tools.converter.unitName.${units.to}`).toLowerCase(),
           }),
-          result: `0 ${getUnitSymbol(units.to)}`,
+          result: '–',
+          unit: getUnitSymbol(units.to),
           detail: t('tools.converter.amountPrompt'),
         }
       : describeConversion({ amount, unit: units.from }, units.to, ingredient, formatter);
@@ -58,18 +55,9 @@ export function MeasureConverter(): ReactNode {
         onChangeText={setAmountText}
         errorMessage={reading.error}
       />
-      <View style={layout.wrappingRow}>
-        {CHIP_FRACTIONS.map((fraction) => (
-          <Chip
-            key={fraction}
-            label={formatFraction(fraction)}
-            accessibilityLabel={t('tools.converter.useFraction', {
-              fraction: formatFraction(fraction),
-            })}
-            onPress={() => setAmountText(formatFraction(Math.floor(amount ?? 0) + fraction))}
-          />
-        ))}
-      </View>
+      <FractionChips
+        onSelect={(fraction) => setAmountText(formatFraction(Math.floor(amount ?? 0) + fraction))}
+      />
       <UnitPair
         choices={[...WEIGHT_UNITS, ...VOLUME_UNITS].map((value) => ({
           value,

@@ -40,7 +40,8 @@ export function TemperatureConverter(): ReactNode {
             from: t(`tools.converter.scaleName.${units.from}`),
             to: t(`tools.converter.scaleName.${units.to}`),
           }),
-          result: `°${units.to}`,
+          result: '–',
+          unit: `°${units.to}`,
           detail: t('tools.converter.degreesPrompt'),
         }
       : describeTemperature(degrees, units, formatter);

@@ -48,12 +48,13 @@ export function describeConversion(
   formatter: Formatter,
 ): ConversionText {
   const result = { amount: convertMeasure(source, toUnit, ingredient.gramsPerCup), unit: toUnit };
-  const measure = appendUnit(formatter.formatNumber(source.amount), source);
+  const measure = `${formatter.formatNumber(source.amount)} ${getUnitText(source)}`;
   return {
     source: needsDensity(source.unit, toUnit)
       ? t('tools.converter.withIngredient', { measure, ingredient: ingredient.name })
       : measure,
-    result: formatMeasure(result, formatter),
+    result: formatAmount(result, formatter),
+    unit: getUnitText(result),
     detail: isWeightUnit(toUnit)
       ? describeOtherWeights(result, formatter)
       : describeKitchenMeasures(result),
@@ -69,12 +70,14 @@ function describeOtherWeights(weight: Measure, formatter: Formatter): string {
 function describeKitchenMeasures(volume: Measure): string {
   const parts = splitIntoKitchenMeasures(volume);
   if (parts.length === 0) return t('tools.converter.pinch');
-  const measures = parts.map((part) => appendUnit(formatFraction(part.amount), part)).join(' + ');
+  const measures = parts
+    .map((part) => `${formatFraction(part.amount)} ${getUnitText(part)}`)
+    .join(' + ');
   return t('tools.converter.about', { measures });
 }
 
 function formatMeasure(measure: Measure, formatter: Formatter): string {
-  return appendUnit(formatAmount(measure, formatter), measure);
+  return `${formatAmount(measure, formatter)} ${getUnitText(measure)}`;
 }
 
 /** Shows the precision of a kitchen scale: whole grams, and tenths of an ounce. */
@@ -86,8 +89,7 @@ function formatAmount({ amount, unit }: Measure, formatter: Formatter): string {
   return formatter.formatNumber(amount, 2);
 }
 
-function appendUnit(amountText: string, { amount, unit }: Measure): string {
+function getUnitText({ amount, unit }: Measure): string {
   const isSingleCup = unit === 'cup' && roundTo(amount, 2) <= 1;
-  const unitText = isSingleCup ? t('tools.converter.singleCup') : t(`tools.converter.unit.${unit}`);
-  return `${amountText} ${unitText}`;
+  return isSingleCup ? t('tools.converter.singleCup') : t(`tools.converter.unit.${unit}`);
 }

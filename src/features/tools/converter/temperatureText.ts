@@ -38,7 +38,7 @@ export function readDegrees(
 export function describeTemperature(
   degrees: number,
   { from, to }: Units<TempUnit>,
-  { formatTemperature }: Formatter,
+  { formatNumber, formatTemperature }: Formatter,
 ): ConversionText {
   const result = convertTemperature(degrees, from, to);
   const ovenSetting = Math.round(result / OVEN_DIAL_STEPS[to]) * OVEN_DIAL_STEPS[to];
@@ -48,7 +48,8 @@ export function describeTemperature(
   });
   return {
     source: formatTemperature(degrees, from),
-    result: formatTemperature(result, to),
+    result: formatNumber(result, 1),
+    unit: `°${to}`,
     detail: isOvenTemperature
       ? t('tools.converter.ovenSetting', { temperature: formatTemperature(ovenSetting, to) })
       : t(`tools.converter.formula.${from}`),
