@@ -1,5 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 
 import type { PhotoSize, PhotoStorage } from '../photoStorage';
 
@@ -15,22 +20,59 @@ function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, 'photos');
 }
 
+async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+/**
+ * The manipulator applies EXIF rotation when it decodes, and writes no metadata. Decoded images
+ * are released at once, because each holds tens of megabytes that the garbage collector cannot see.
+ */
 async function encodeJpeg(sourceUri: string, localUri: string, size: PhotoSize): Promise<void> {
-  const source = await ImageManipulator.manipulate(sourceUri).renderAsync();
-  const scale = Math.min(1, MAX_EDGE_PIXELS[size] / Math.max(source.width, source.height));
-  const resized = await ImageManipulator.manipulate(source)
-    .resize({ width: Math.round(source.width * scale) })
-    .renderAsync();
-  const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  await new File(uri).move(getPhotoFile(localUri, size), { overwrite: true });
+  const source = await renderImage(ImageManipulator.manipulate(sourceUri));
+  let resized: ImageRef | undefined;
+  try {
+    const scale = Math.min(1, MAX_EDGE_PIXELS[size] / Math.max(source.width, source.height));
+    const width = Math.max(1, Math.round(source.width * scale));
+    resized = await renderImage(ImageManipulator.manipulate(source).resize({ width }));
+    const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    await new File(uri).move(getPhotoFile(localUri, size), { overwrite: true });
+  } finally {
+    resized?.release();
+    source.release();
+  }
+}
+
+function deletePhotoFiles(localUri: string): void {
+  for (const file of [getPhotoFile(localUri, 'full'), getPhotoFile(localUri, 'thumbnail')]) {
+    if (file.exists) file.delete();
+  }
+}
+
+/** Runs `writeFullSize`, then makes the thumbnail. A failure of either leaves no file. */
+async function storePhoto(localUri: string, writeFullSize: () => Promise<void>): Promise<void> {
+  getPhotoDirectory().create({ idempotent: true });
+  try {
+    await writeFullSize();
+    await encodeJpeg(getPhotoFile(localUri, 'full').uri, localUri, 'thumbnail');
+  } catch (error) {
+    deletePhotoFiles(localUri);
+    throw error;
+  }
 }
 
 export const devicePhotoStorage: PhotoStorage = {
-  async importPhoto(sourceUri, localUri) {
-    getPhotoDirectory().create({ idempotent: true });
-    await encodeJpeg(sourceUri, localUri, 'full');
-    await encodeJpeg(getPhotoFile(localUri, 'full').uri, localUri, 'thumbnail');
-  },
+  importPhoto: (sourceUri, localUri) =>
+    storePhoto(localUri, () => encodeJpeg(sourceUri, localUri, 'full')),
+
+  writePhoto: (localUri, jpegBytes) =>
+    storePhoto(localUri, async () =>
+      getPhotoFile(localUri, 'full').write(new Uint8Array(jpegBytes)),
+    ),
 
   async resolveUri(localUri, size) {
     const file = getPhotoFile(localUri, size);
@@ -42,17 +84,8 @@ export const devicePhotoStorage: PhotoStorage = {
     return file.exists ? file.arrayBuffer() : null;
   },
 
-  async writePhoto(localUri, jpegBytes) {
-    getPhotoDirectory().create({ idempotent: true });
-    const file = getPhotoFile(localUri, 'full');
-    file.write(new Uint8Array(jpegBytes));
-    await encodeJpeg(file.uri, localUri, 'thumbnail');
-  },
-
   async deletePhoto(localUri) {
-    for (const file of [getPhotoFile(localUri, 'full'), getPhotoFile(localUri, 'thumbnail')]) {
-      if (file.exists) file.delete();
-    }
+    deletePhotoFiles(localUri);
   },
 
   async deleteAllPhotos() {
