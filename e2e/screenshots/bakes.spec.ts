@@ -30,8 +30,10 @@ test('empty Log and a bake with no recipe', async ({ page }) => {
   await captureScreen(page, 'bakes-editor-errors');
   await findField(page, 'Or name this bake').fill('Sunday scones with cheddar, chives and mustard');
   await press(page, /^4 of 5 stars/, 'radio');
-  await page.waitForTimeout(500);
+  // The draft is written in the background, with no sign on the screen.
+  await page.waitForTimeout(2000);
   await openApp(page, '/log?server=fake');
+  await expect(findText(page, 'Log your first bake')).toBeVisible();
   await captureScreen(page, 'bakes-log-draft');
   await press(page, 'Continue');
   await captureScreen(page, 'bakes-editor-draft');
@@ -79,7 +81,7 @@ test('editor', async ({ page }) => {
   await press(page, /^Stage times/);
   await findField(page, 'Shape, minutes').fill('0');
   await pickPhotos(page, 5);
-  await expect(findText(page, '6 of 6')).toBeVisible();
+  await expect(findText(page, '6 of 6')).toBeVisible({ timeout: 60_000 });
   await press(page, 'Save bake');
   await captureScreen(page, 'bakes-editor-all-changes', { height: 2200 });
   await enlargeText(page);
@@ -99,6 +101,7 @@ test('calendar and a backdated bake', async ({ page }) => {
     .click();
   await press(page, /^4 of 5 stars/, 'radio');
   await press(page, 'Save bake');
+  await expect(findText(page, /^Just logged/)).toBeVisible();
   await captureScreen(page, 'bakes-log-just-logged');
 });
 
@@ -131,7 +134,7 @@ test('denied camera and full disk', async ({ page }) => {
 
 test('Bake detail and the photo viewer', async ({ page }) => {
   await openApp(page, `/log?${SAMPLE}`);
-  await press(page, /^Country Sourdough\. 3 of 5.*Water/);
+  await press(page, /^Country Sourdough\. 3 of 5.*Oven −15/);
   await captureScreen(page, 'bakes-detail', { height: 1900 });
   await press(page, 'Open photo 1 of 2');
   await captureScreen(page, 'bakes-viewer');

@@ -8,11 +8,9 @@ import { readRecipeChoicePage, type RecipeChoice } from '@/db/recipeChoices';
 import { t } from '@/i18n';
 import { usePagedQuery } from '@/state/queries';
 import { Icon } from '@/ui/Icon';
-import { PageControls } from '@/ui/Page';
 import { PagedList } from '@/ui/PagedList';
 import { ActionRow } from '@/ui/Row';
-import { SearchField } from '@/ui/SearchField';
-import { Sheet } from '@/ui/Sheet';
+import { SearchSheet } from '@/ui/SearchSheet';
 import { StatusView } from '@/ui/StatusView';
 
 interface RecipePickerSheetProps {
@@ -50,14 +48,13 @@ export function RecipePickerSheet(props: RecipePickerSheetProps): ReactNode {
   }
 
   return (
-    <Sheet title={props.title} isList onClose={props.onClose}>
-      <PageControls>
-        <SearchField
-          label={t('bakes.picker.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </PageControls>
+    <SearchSheet
+      title={props.title}
+      searchLabel={t('bakes.picker.search')}
+      searchText={searchText}
+      onSearch={setSearchText}
+      onClose={props.onClose}
+    >
       <PagedList
         query={query}
         keyExtractor={(recipe) => recipe.id}
@@ -79,7 +76,7 @@ export function RecipePickerSheet(props: RecipePickerSheetProps): ReactNode {
           />
         }
       />
-    </Sheet>
+    </SearchSheet>
   );
 }
 

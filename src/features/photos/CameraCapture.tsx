@@ -27,7 +27,9 @@ interface CameraCaptureProps {
 export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): ReactNode {
   const colors = useColors();
   const cameraRef = useRef<CameraView>(null);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
+  const [status, setStatus] = useState<'starting' | 'ready' | 'capturing'>('starting');
+  // Separate from `status`, because onCameraReady can still fire after onMountError.
+  const [hasMountFailed, setHasMountFailed] = useState(false);
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -43,7 +45,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): React
   }
 
   function renderControls(): ReactNode {
-    if (status === 'failed') return null;
+    if (hasMountFailed) return null;
     if (capturedUri === null) {
       return (
         <Touchable
@@ -91,7 +93,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): React
           onClose={onClose}
           footer={renderControls()}
         >
-          {status === 'failed' ? (
+          {hasMountFailed ? (
             <ViewerMessage
               icon={CameraOff}
               title={t('bakes.photos.capture.unavailableTitle')}
@@ -104,7 +106,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): React
               facing="back"
               responsiveOrientationWhenOrientationLocked
               onCameraReady={() => setStatus('ready')}
-              onMountError={() => setStatus('failed')}
+              onMountError={() => setHasMountFailed(true)}
               style={layout.fill}
             />
           )}

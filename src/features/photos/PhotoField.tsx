@@ -130,7 +130,7 @@ function ProblemBanner({ problem }: { problem: PhotoProblem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { gap: 10 },
+  tiles: { gap: 6 },
   tile: { minWidth: sizes.thumbnail, minHeight: sizes.thumbnail, borderRadius: radii.field },
   sourceTile: {
     gap: 2,

@@ -63,7 +63,7 @@ test('a bake outlives its recipe and says that it was deleted', async () => {
 });
 
 test.each([
-  ['Compare with…', `/compare?bakeId=${bake.id}`],
+  ['Compare with…', `/compare?bakeId=${bake.id}&recipeId=${recipe.id}`],
   ['Ask the advisor', `/advisor?bakeId=${bake.id}`],
   ['Open the recipe', `/recipes/${recipe.id}`],
   [/^Bake this again/, `/recipes/${recipe.id}?sourceBakeId=${bake.id}`],

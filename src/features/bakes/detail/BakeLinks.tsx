@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { hasDeletedRecipe, type Bake } from '@/lib/bake';
 import { useIsPro } from '@/state/entitlement';
-import { Badge } from '@/ui/Badge';
 import { Banner } from '@/ui/Banner';
 import { RowCard } from '@/ui/Card';
+import { LockBadge } from '@/ui/LockBadge';
 import { ActionRow } from '@/ui/Row';
 
 export function BakeLinks({ bake }: { bake: Bake }): ReactNode {
@@ -37,7 +37,7 @@ export function BakeLinks({ bake }: { bake: Bake }): ReactNode {
         <ActionRow
           icon={MessageCircle}
           title={t('bakes.detail.askAdvisor')}
-          trailing={isPro ? undefined : <Badge tone="pro" label={t('common.pro')} />}
+          trailing={isPro ? undefined : <LockBadge />}
           onPress={() => router.push(`/advisor?bakeId=${id}`)}
         />
       </RowCard>

@@ -1,14 +1,16 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { writeBakes } from '@/db/bakes';
 import { deleteDraft, saveDraft } from '@/db/drafts';
+import { RestoredDraftBanner } from '@/features/forms/RestoredDraftBanner';
 import { useEditorSession } from '@/features/forms/useEditorSession';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { usePhotoAttachments, type PhotoAttachments } from '@/features/photos/usePhotoAttachments';
-import { RestoredDraftBanner } from '@/features/recipes/editor/RestoredDraftBanner';
 import { t } from '@/i18n';
 import type { Bake } from '@/lib/bake';
 import { MAX_NOTES_LENGTH } from '@/lib/limits';
@@ -17,6 +19,7 @@ import { showNotice } from '@/state/notice';
 import { Button } from '@/ui/Button';
 import { FormBody, FormToolbar } from '@/ui/FormBody';
 import { StackHeader } from '@/ui/Headers';
+import { layout } from '@/ui/layout';
 import { Page, PageFooter } from '@/ui/Page';
 
 import { BAKE_DRAFT_QUERY_KEY } from '../log/DraftBanner';
@@ -29,6 +32,9 @@ import { FormTextField } from './FormTextField';
 import { OriginBanner } from './OriginBanner';
 import { RatingField } from './RatingField';
 import { RecipeField } from './RecipeField';
+
+/** Below this width, divided by the text scale, the date leaves no room for the title. */
+const MIN_WIDTH_FOR_HEADER_DATE = 360;
 
 interface BakeEditorProps {
   start: EditorStart;
@@ -54,6 +60,8 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
   const queryClient = useQueryClient();
   const { decimalSeparator } = useFormatter();
   const { getNow } = useServices().clock;
+  const { width, fontScale } = useWindowDimensions();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isDraftRestored = draftValues !== null;
 
   const form = useForm<BakeFormValues, unknown, Bake>({
@@ -97,15 +105,22 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
 
   // With no recipe yet, choosing one is the first step; otherwise changing it is a rare last one.
   const isRecipeFieldFirst = initialValues.snapshot.ingredients.length === 0;
+  const isDateInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_DATE;
+  const dateField = <DateField control={control} />;
 
   return (
     <Page>
-      <EditorHeader control={control} isNew={storedBake === null} />
-      <FormBody>
+      <EditorHeader
+        control={control}
+        isNew={storedBake === null}
+        trailing={isDateInHeader && dateField}
+      />
+      <FormBody ref={scrollRef}>
         {isDraftRestored && <RestoredDraftBanner onStartOver={startOver} />}
         <OriginBanner control={control} />
+        {!isDateInHeader && <View style={layout.row}>{dateField}</View>}
         {isRecipeFieldFirst && <RecipeField form={form} />}
-        <RatingField control={control} />
+        <RatingField control={control} onReveal={() => scrollRef.current?.scrollTo({ y: 0 })} />
         <FormPhotos control={control} attachments={attachments} />
         <FormTextField
           control={control}
@@ -132,14 +147,20 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
   );
 }
 
-function EditorHeader({ control, isNew }: { control: BakeFormControl; isNew: boolean }): ReactNode {
-  const name = useWatch({ control, name: 'snapshot.name' });
+interface EditorHeaderProps {
+  control: BakeFormControl;
+  isNew: boolean;
+  trailing: ReactNode;
+}
+
+function EditorHeader({ control, isNew, trailing }: EditorHeaderProps): ReactNode {
+  const [recipeId, name] = useWatch({ control, name: ['recipeId', 'snapshot.name'] });
   return (
     <StackHeader
       isDismissal
-      label={name.trim() || undefined}
+      label={recipeId === null ? undefined : name}
       title={isNew ? t('bakes.logBake') : t('bakes.editor.editTitle')}
-      trailing={<DateField control={control} />}
+      trailing={trailing}
     />
   );
 }

@@ -12,9 +12,9 @@ async function openCalendar() {
   const device = await renderApp(`/bakes/${bake.id}/edit`, { recipes: [recipe], bakes: [bake] });
   await press(/^Baked on/);
   // The calendar draws its months only after it has been measured.
-  const measuredView = screen
+  const [measuredView] = screen
     .UNSAFE_getByType(Calendar.type)
-    .find((node) => node.type === View && node.props.onLayout);
+    .findAll((node) => node.type === View && node.props.onLayout);
   fireEvent(measuredView, 'layout', { nativeEvent: { layout: { width: 390, height: 440 } } });
   await flushUpdates();
   return device;

@@ -2,27 +2,23 @@ import dayjs from 'dayjs';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
-import { fromCalendarDay, toCalendarDay } from '@/lib/calendar';
+import { toCalendarDay } from '@/lib/calendar';
 import { useFormatter, useServices } from '@/state/appContext';
-import { borderWidths } from '@/theme';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { PageControls } from '@/ui/Page';
 import { Sheet } from '@/ui/Sheet';
-import { useColors } from '@/ui/useColors';
 
 import type { BakeFormControl } from './bakeFormValues';
+import { PastDayCalendar } from './PastDayCalendar';
 
-const CALENDAR_LOCALE = 'en-GB';
-const SELECTABLE_YEAR_COUNT = 30;
-
-registerTranslation(CALENDAR_LOCALE, enGB);
+/** The title, the chips and a month of six weeks. */
+const SHEET_HEIGHT = 570;
 
 export function DateField({ control }: { control: BakeFormControl }): ReactNode {
-  const colors = useColors();
+  const insets = useSafeAreaInsets();
   const { formatDay, formatFullDay } = useFormatter();
   const { field } = useController({ control, name: 'bakedAt' });
   const [isOpen, setIsOpen] = useState(false);
@@ -34,7 +30,6 @@ export function DateField({ control }: { control: BakeFormControl }): ReactNode 
       label: t('bakes.editor.date.yesterday'),
     },
   ];
-  const selectedDate = fromCalendarDay(field.value);
 
   function selectDay(day: string): void {
     setIsOpen(false);
@@ -50,7 +45,12 @@ export function DateField({ control }: { control: BakeFormControl }): ReactNode 
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('bakes.editor.date.title')} isList onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t('bakes.editor.date.title')}
+          isList
+          listHeight={SHEET_HEIGHT + insets.bottom}
+          onClose={() => setIsOpen(false)}
+        >
           <PageControls>
             <ChipGroup
               accessibilityLabel={t('bakes.editor.date.title')}
@@ -59,29 +59,9 @@ export function DateField({ control }: { control: BakeFormControl }): ReactNode 
               onChange={selectDay}
             />
           </PageControls>
-          <View
-            style={[
-              styles.calendar,
-              { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-            ]}
-          >
-            <Calendar
-              mode="single"
-              locale={CALENDAR_LOCALE}
-              startWeekOnMonday
-              date={selectedDate}
-              validRange={{ endDate: now.toDate() }}
-              startYear={Math.min(now.year() - SELECTABLE_YEAR_COUNT, selectedDate.getFullYear())}
-              endYear={Math.max(now.year(), selectedDate.getFullYear())}
-              onChange={({ date }) => date && selectDay(toCalendarDay(date))}
-            />
-          </View>
+          <PastDayCalendar day={field.value} now={now.toDate()} onChange={selectDay} />
         </Sheet>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  calendar: { flex: 1, borderTopWidth: borderWidths.thin },
-});

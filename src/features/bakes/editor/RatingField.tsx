@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,8 +15,15 @@ import { Touchable } from '@/ui/Touchable';
 import { describeRating, RATINGS } from '../ratings';
 import type { BakeFormControl } from './bakeFormValues';
 
-export function RatingField({ control }: { control: BakeFormControl }): ReactNode {
+interface RatingFieldProps {
+  control: BakeFormControl;
+  /** Scrolls the field into view. The form calls it in place of focusing a missing rating. */
+  onReveal: () => void;
+}
+
+export function RatingField({ control, onReveal }: RatingFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'rating' });
+  useImperativeHandle(field.ref, () => ({ focus: onReveal }));
   const selectedRating = field.value ?? 0;
   return (
     <View style={styles.field}>

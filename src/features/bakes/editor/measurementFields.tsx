@@ -18,6 +18,7 @@ import { MeasurementRow } from './MeasurementRow';
 
 const NUMBER_FIELD_WIDTH = 104;
 const DURATION_FIELD_WIDTH = 160;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface FieldProps {
   control: BakeFormControl;
@@ -39,7 +40,7 @@ function describeChange(
   const value = result.error === undefined ? result.value : undefined;
   if (value === recipe.value) return null;
   const key = recipe.isPastSnapshot ? 'bakes.editor.recipeSaid' : 'bakes.editor.recipeSays';
-  const recipeText = t(key, { value: recipe.text });
+  const recipeText = t(key, { value: recipe.text.replaceAll(' ', NO_BREAK_SPACE) });
   return value === 0 ? `${zeroText} · ${recipeText}` : recipeText;
 }
 

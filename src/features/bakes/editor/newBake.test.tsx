@@ -3,6 +3,7 @@ import { listStoredBakes, rateAndSaveBake, rateBake, readStoredBake } from '@tes
 import { enterText, flushUpdates, press, renderApp } from '@test/renderApp';
 import { isWriteStatement } from '@test/sqlConnection';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { createUnmodifiedSetup } from '@/lib/bake';
 
@@ -39,6 +40,14 @@ describe('saving', () => {
 
     expect(screen.getByText('Choose a rating to save this bake.')).toBeOnTheScreen();
     expect(await listStoredBakes(device)).toEqual([]);
+  });
+
+  test('a missing rating is scrolled into view', async () => {
+    await openEditor();
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await press('Save bake');
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0 });
   });
 
   test('tapping Save twice stores one bake', async () => {
@@ -101,7 +110,8 @@ describe('the offer to compare', () => {
     await press('Compare');
 
     const [, backdatedBake] = await listStoredBakes(device);
-    expect(screen).toHavePathnameWithParams(`/compare?bakeId=${backdatedBake.id}`);
+    expect(screen).toHavePathname('/compare');
+    expect(screen.getSearchParams()).toMatchObject({ bakeId: backdatedBake.id });
   });
 });
 

@@ -23,7 +23,7 @@ function openBakeEditor(): void {
 export function LogScreen(): ReactNode {
   const { savedBakeId } = useLocalSearchParams<{ savedBakeId?: string }>();
   const usageLabel = useUsageLabel('bakes');
-  const isJournalEmpty = useRecordCounts().data?.bakes === 0;
+  const hasBakes = (useRecordCounts().data?.bakes ?? 0) > 0;
   const [filter, setFilter] = useState(NO_FILTER);
 
   // A newly saved bake clears the filters, which could hide it.
@@ -35,7 +35,7 @@ export function LogScreen(): ReactNode {
 
   const isFiltered = filter.recipe !== null || filter.minRating !== null;
   const emptyView =
-    isFiltered && !isJournalEmpty ? (
+    isFiltered && hasBakes ? (
       <StatusView
         icon={SearchX}
         title={t('bakes.log.noResultTitle')}
@@ -66,7 +66,7 @@ export function LogScreen(): ReactNode {
         }
       />
       <DraftBanner />
-      {!isJournalEmpty && (
+      {hasBakes && (
         <PageControls>
           <LogFilters filter={filter} onChange={setFilter} />
         </PageControls>

@@ -8,6 +8,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { writeRecipes } from '@/db/recipes';
+import { RestoredDraftBanner } from '@/features/forms/RestoredDraftBanner';
 import { useEditorSession } from '@/features/forms/useEditorSession';
 import { t } from '@/i18n';
 import { createId } from '@/lib/ids';
@@ -30,7 +31,6 @@ import { IngredientsEditor } from './IngredientsEditor';
 import { NotesField, OverviewFields } from './OverviewFields';
 import { buildDraftKey } from './recipeDraft';
 import { createRecipeSchema } from './recipeSchema';
-import { RestoredDraftBanner } from './RestoredDraftBanner';
 import { StagesEditor } from './StagesEditor';
 
 interface RecipeEditorProps {
