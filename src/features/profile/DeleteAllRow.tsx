@@ -66,9 +66,10 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
 
   const backedUpCount = backupCheck.data ?? 0;
   if (backedUpCount > 0) {
+    // The last button takes the position of "Delete everything", so a double tap keeps the backups.
     const choices = [
-      { handling: 'keep', label: t('profile.deleteAll.keepBackups'), variant: 'secondary' },
       { handling: 'delete', label: t('profile.deleteAll.deleteBackups'), variant: 'danger' },
+      { handling: 'keep', label: t('profile.deleteAll.keepBackups'), variant: 'secondary' },
     ] as const;
     return (
       <ConfirmDialog

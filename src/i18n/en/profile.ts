@@ -27,15 +27,15 @@ export const profile = {
     confirm: 'Import',
     chooseAnother: 'Choose another file',
     counts: { add: '{{total}} new', update: '{{total}} to update', skip: '{{total}} already here' },
-    mergeNote: 'Anything that you changed more recently on this phone stays as it is.',
+    mergeNote: 'Anything you changed more recently on this phone stays as it is.',
     photoNote:
-      'Photos are not inside the file. Those that were backed up with Pro download again when you are online.',
+      'Photos are not inside the file. Backed-up ones download again once Pro is restored on this phone.',
     upToDate: 'Your journal already has everything in this file.',
     noRecords: 'This file has no records in it.',
     done: 'Journal imported.',
     saveError:
       'The import couldn’t be saved, and your journal has not been changed. Check that your phone has free space, then try again.',
-    unchanged: 'Your journal has not been changed.',
+    unchanged: 'Nothing was imported, and your journal has not been changed.',
     pickError: 'That file couldn’t be opened. Save it to this phone, then try again.',
     readError: 'This file couldn’t be read. Save it to this phone, then try again.',
     fileFault: {
@@ -45,7 +45,8 @@ export const profile = {
         'This isn’t a Crumbnote export, or it was saved in another encoding. If you edited it, save it as UTF-8.',
       notExport:
         'This isn’t a Crumbnote export. Choose the .json file that Export journal made for you.',
-      incomplete: 'This export is cut off or damaged. Download or export it again.',
+      incomplete:
+        'This export is cut off or damaged, so it isn’t complete, valid JSON. Download or export it again.',
       newerVersion:
         'This export is from a newer version of Crumbnote. Update the app to import it.',
     },
@@ -76,7 +77,7 @@ export const profile = {
     description: 'Empty the journal on this phone.',
     question: 'Delete all data?',
     message:
-      'Every recipe, bake, photo, draft, timer and advisor message on this phone will be deleted. This can’t be undone, so export first if you may want them back.',
+      'Every recipe, bake, photo, draft, timer and advisor message on this phone will be deleted. This can’t be undone, and an export can’t bring back photos that have no backup.',
     keptFree: 'Your settings stay.',
     keptPro: 'Pro and your settings stay.',
     confirm: 'Delete everything',

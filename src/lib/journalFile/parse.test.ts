@@ -86,6 +86,7 @@ describe('a recipe', () => {
   test.each([
     '2026-01-01T09:00:00Z',
     '2026-01-01T09:00Z',
+    '2026-01-01 09:00:00Z',
     '2026-01-01T09:00:00.000000Z',
     '2026-01-01T10:00:00+01:00',
     '2026-01-01T02:00:00-0700',
@@ -110,6 +111,7 @@ describe('a bake', () => {
     [{ bakedAt: '01/02/2027' }, 'invalidDay', ['bakedAt']],
     [{ actualOvenTemp: 20 }, 'outOfRange', ['actualOvenTemp']],
     [{ snapshot: { ...bake.snapshot, ovenTemp: 20 } }, 'outOfRange', ['snapshot', 'ovenTemp']],
+    [{ snapshot: undefined }, 'missing', ['snapshot']],
     [{ modifications: [{ kind: 'magic' }] }, 'invalid', ['modifications', 0, 'kind']],
     [{ photos: [{ ...photo, id: '../crumbnote' }] }, 'invalidId', ['photos', 0, 'id']],
     [{ photos: [photo, photo] }, 'duplicateId', ['photos', 1, 'id']],
@@ -117,6 +119,18 @@ describe('a bake', () => {
   ])('with invalid fields (case %#) is rejected', (fields, fault, path) => {
     const text = buildFileText({ bakes: [{ ...bake, ...fields }] });
     expect(() => parseFileText(text)).toThrow(matchProblem({ fault, path }));
+  });
+
+  test('has its snapshot checked after a valid one of the same recipe', () => {
+    const snapshot = { ...bake.snapshot, ingredients: [{ ...flour, grams: -1 }] };
+    const text = buildFileText({ bakes: [bake, buildBake(recipe, { snapshot })] });
+    expect(() => parseFileText(text)).toThrow(
+      matchProblem({
+        fault: 'outOfRange',
+        index: 1,
+        path: ['snapshot', 'ingredients', 0, 'grams'],
+      }),
+    );
   });
 
   test('takes the path of a photo from its id', () => {

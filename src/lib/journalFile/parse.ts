@@ -1,12 +1,12 @@
 import { z } from 'zod/v3';
 
 import type { AdvisorMessage } from '../advisor';
+import { mapIssueToFault } from './fieldSchemas';
 import { FORMAT_NAME, FORMAT_VERSION, type CollectionName, type Journal } from './format';
 import { InvalidFileError, InvalidRecordError, type FieldFault } from './problems';
 import {
   advisorMessageSchema,
-  bakeSchema,
-  mapIssueToFault,
+  createBakeSchema,
   recipeSchema,
   type RecordSchema,
 } from './recordSchemas';
@@ -36,7 +36,7 @@ export function parseJournalFile(bytes: Uint8Array): Journal {
   const { recipes, bakes, advisorMessages } = collections.data;
   const journal = {
     recipes: parseRecords('recipes', recipes, recipeSchema),
-    bakes: parseRecords('bakes', bakes, bakeSchema),
+    bakes: parseRecords('bakes', bakes, createBakeSchema()),
     advisorMessages: parseRecords('advisorMessages', advisorMessages, advisorMessageSchema),
   };
   checkReplies(journal.advisorMessages);

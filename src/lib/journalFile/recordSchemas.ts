@@ -1,4 +1,4 @@
-import { datetimeRegex, z } from 'zod/v3';
+import { z } from 'zod/v3';
 
 import { MAX_QUESTION_LENGTH, type AdvisorMessage } from '../advisor';
 import { buildPhotoPath, UPLOAD_STATES, type Bake } from '../bake';
@@ -17,63 +17,39 @@ import {
   OVEN_TEMP_RANGES,
   RATING_RANGE,
   STAGE_MINUTES_RANGE,
-  type NumberRange,
 } from '../limits';
-import { CATEGORIES, INGREDIENT_ROLES, STAGE_KINDS, type Recipe } from '../recipe';
+import {
+  CATEGORIES,
+  INGREDIENT_ROLES,
+  STAGE_KINDS,
+  type Recipe,
+  type RecipeSnapshot,
+} from '../recipe';
 import { TEMP_UNITS, type TempUnit } from '../temperature';
+import {
+  asMessage,
+  buildIntegerSchema,
+  checkUniqueIds,
+  idSchema,
+  mapIssueToFault,
+  timestampSchema,
+} from './fieldSchemas';
 import type { FieldFault } from './problems';
-
-/** Each issue's message is a FieldFault, from this function or from `mapIssueToFault`. */
-function asMessage(fault: FieldFault): { message: FieldFault } {
-  return { message: fault };
-}
-
-export const mapIssueToFault: z.ZodErrorMap = (issue, { data }) => {
-  if (data === undefined) return asMessage('missing');
-  if (issue.code === 'too_big')
-    return asMessage(issue.type === 'number' ? 'outOfRange' : 'tooLong');
-  if (issue.code === 'too_small') {
-    return asMessage(issue.type === 'number' ? 'outOfRange' : 'missing');
-  }
-  return asMessage('invalid');
-};
-
-function buildIntegerSchema(range: NumberRange): z.ZodNumber {
-  return z.number().int().min(range.min).max(range.max);
-}
-
-function checkUniqueIds(items: { id: string }[], context: z.RefinementCtx): void {
-  const seenIds = new Set<string>();
-  items.forEach(({ id }, index) => {
-    if (seenIds.has(id)) {
-      context.addIssue({ code: 'custom', path: [index, 'id'], ...asMessage('duplicateId') });
-    }
-    seenIds.add(id);
-  });
-}
 
 function isValidOvenTemp(degrees: number | null, unit: TempUnit): boolean {
   return degrees === null || isInRange(degrees, OVEN_TEMP_RANGES[unit]);
 }
 
-const idSchema = z.string().uuid(asMessage('invalidId')).toLowerCase();
+function checkOvenTemp(snapshot: RecipeSnapshot, context: z.RefinementCtx): void {
+  if (isValidOvenTemp(snapshot.ovenTemp, snapshot.tempUnit)) return;
+  context.addIssue({ code: 'custom', path: ['ovenTemp'], ...asMessage('outOfRange') });
+}
+
 const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 const notesSchema = z.string().max(MAX_NOTES_LENGTH);
 const roleSchema = z.enum(INGREDIENT_ROLES).nullable();
 const modificationTextSchema = z.string().max(MAX_MODIFICATION_LENGTH);
 const modifiedGramsSchema = z.number().min(0).max(MAX_GRAMS);
-
-// The database compares timestamps as text, so each is converted to the spelling of toISOString.
-const timestampSchema = z
-  .string()
-  .regex(datetimeRegex({ offset: true }), asMessage('invalidTimestamp'))
-  .transform((text, context) => {
-    // ECMAScript defines an offset only with its colon.
-    const date = new Date(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
-    if (!Number.isNaN(date.getTime())) return date.toISOString();
-    context.addIssue({ code: 'custom', ...asMessage('invalidTimestamp') });
-    return z.NEVER;
-  });
 
 const ingredientListSchema = z
   .object({
@@ -117,10 +93,7 @@ export const recipeSchema: RecordSchema<Recipe> = snapshotSchema
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
-  .refine((recipe) => isValidOvenTemp(recipe.ovenTemp, recipe.tempUnit), {
-    path: ['ovenTemp'],
-    ...asMessage('outOfRange'),
-  });
+  .superRefine(checkOvenTemp);
 
 const modificationSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -156,29 +129,47 @@ const photoSchema = z
   })
   .transform((photo) => ({ ...photo, localUri: buildPhotoPath(photo.id) }));
 
-export const bakeSchema: RecordSchema<Bake> = z
-  .object({
-    id: idSchema,
-    recipeId: idSchema.nullable(),
-    bakedAt: z.string().date(asMessage('invalidDay').message),
-    rating: buildIntegerSchema(RATING_RANGE),
-    notes: notesSchema,
-    snapshot: snapshotSchema,
-    modifications: modificationSchema.array().max(MAX_MODIFICATION_COUNT),
-    actualOvenTemp: z.number().nullable(),
-    actualStageMinutes: z.record(idSchema, buildIntegerSchema(ACTUAL_MINUTES_RANGE)),
-    photos: photoSchema.array().max(MAX_PHOTO_COUNT).superRefine(checkUniqueIds),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-  })
-  .refine(({ snapshot }) => isValidOvenTemp(snapshot.ovenTemp, snapshot.tempUnit), {
-    path: ['snapshot', 'ovenTemp'],
-    ...asMessage('outOfRange'),
-  })
-  .refine((bake) => isValidOvenTemp(bake.actualOvenTemp, bake.snapshot.tempUnit), {
-    path: ['actualOvenTemp'],
-    ...asMessage('outOfRange'),
+/** Most bakes of a recipe have the same snapshot, so each distinct one is validated only once. */
+function createMemoizedSnapshotSchema(): RecordSchema<RecipeSnapshot> {
+  const schema = snapshotSchema.superRefine(checkOvenTemp);
+  const snapshotsByJson = new Map<string, RecipeSnapshot>();
+  return z.unknown().transform((value, context) => {
+    const json = JSON.stringify(value);
+    const knownSnapshot = snapshotsByJson.get(json);
+    if (knownSnapshot) return knownSnapshot;
+
+    const result = schema.safeParse(value, { errorMap: mapIssueToFault });
+    if (!result.success) {
+      result.error.issues.forEach((issue) => context.addIssue({ ...issue, fatal: true }));
+      return z.NEVER;
+    }
+    snapshotsByJson.set(json, result.data);
+    return result.data;
   });
+}
+
+/** The schema holds the snapshots that it has seen: create one for each file. */
+export function createBakeSchema(): RecordSchema<Bake> {
+  return z
+    .object({
+      id: idSchema,
+      recipeId: idSchema.nullable(),
+      bakedAt: z.string().date('invalidDay' satisfies FieldFault),
+      rating: buildIntegerSchema(RATING_RANGE),
+      notes: notesSchema,
+      snapshot: createMemoizedSnapshotSchema(),
+      modifications: modificationSchema.array().max(MAX_MODIFICATION_COUNT),
+      actualOvenTemp: z.number().nullable(),
+      actualStageMinutes: z.record(idSchema, buildIntegerSchema(ACTUAL_MINUTES_RANGE)),
+      photos: photoSchema.array().max(MAX_PHOTO_COUNT).superRefine(checkUniqueIds),
+      createdAt: timestampSchema,
+      updatedAt: timestampSchema,
+    })
+    .refine((bake) => isValidOvenTemp(bake.actualOvenTemp, bake.snapshot.tempUnit), {
+      path: ['actualOvenTemp'],
+      ...asMessage('outOfRange'),
+    });
+}
 
 const messageSchema = z.object({
   id: idSchema,
