@@ -86,6 +86,7 @@ test('editor of a saved recipe', async ({ page }) => {
   await press(page, 'Options for stage Shape: Shape');
   await captureScreen(page, 'recipes-editor-stage');
   await press(page, 'Done');
+  await findField(page, 'Name').scrollIntoViewIfNeeded();
   await enlargeText(page);
   await captureScreen(page, 'recipes-editor-large-text', { height: 1400 });
 });

@@ -40,6 +40,7 @@ export const recipes = {
     moveUp: 'Move up',
     moveDown: 'Move down',
     remove: 'Remove',
+    removed: { ingredients: 'Ingredient removed.', stages: 'Stage removed.' },
   },
   ingredient: {
     hint: 'We tag each line from its name. Tap a tag to change it, or to move or remove the line.',

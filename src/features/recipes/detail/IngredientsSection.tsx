@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { resolveBakedRecipe, scaleSetup, type BakeSetup } from '@/lib/bake';
 import { computeBakerPercentages } from '@/lib/formula';
-import type { Ingredient } from '@/lib/recipe';
 import { useFormatter } from '@/state/appContext';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
@@ -15,6 +14,7 @@ import { Chip } from '@/ui/Chip';
 import { SectionHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
 import { Row } from '@/ui/Row';
+import { ValueRow } from '@/ui/ValueRow';
 
 import { FormulaTotals } from '../FormulaTotals';
 import { ScaleSheet } from './ScaleSheet';
@@ -29,7 +29,7 @@ interface IngredientsSectionProps {
 
 export function IngredientsSection(props: IngredientsSectionProps): ReactNode {
   const { setup, factor, onFactorChange } = props;
-  const { formatNumber } = useFormatter();
+  const { formatGrams, formatNumber, formatPercent } = useFormatter();
   const [showsPercentages, setShowsPercentages] = useState(false);
   const [isScaleOpen, setIsScaleOpen] = useState(false);
 
@@ -37,6 +37,7 @@ export function IngredientsSection(props: IngredientsSectionProps): ReactNode {
   const ingredients = resolveBakedRecipe(scaleSetup(setup, factor)).ingredients;
   // From the stored weights, so that rounding a small batch to whole grams keeps the formula.
   const percentages = showsPercentages ? computeBakerPercentages(storedIngredients) : null;
+  const percentTexts = percentages?.map(formatPercent);
 
   return (
     <>
@@ -80,7 +81,12 @@ export function IngredientsSection(props: IngredientsSectionProps): ReactNode {
           </Row>
         )}
         {ingredients.map((ingredient, index) => (
-          <WeightRow key={ingredient.id} ingredient={ingredient} percent={percentages?.[index]} />
+          <ValueRow
+            key={ingredient.id}
+            name={ingredient.name}
+            value={formatGrams(ingredient.grams)}
+            percent={percentTexts?.[index]}
+          />
         ))}
         <FormulaTotals
           ingredients={ingredients}
@@ -100,30 +106,4 @@ export function IngredientsSection(props: IngredientsSectionProps): ReactNode {
   );
 }
 
-function WeightRow({
-  ingredient,
-  percent,
-}: {
-  ingredient: Ingredient;
-  percent?: number;
-}): ReactNode {
-  const { formatGrams, formatPercent } = useFormatter();
-  const gramsText = formatGrams(ingredient.grams);
-  const percentText = percent === undefined ? null : formatPercent(percent);
-  return (
-    <Row accessibilityLabel={[ingredient.name, gramsText, percentText].filter(Boolean).join(', ')}>
-      <AppText style={layout.grow}>{ingredient.name}</AppText>
-      <AppText variant="number">{gramsText}</AppText>
-      {percentText !== null && (
-        <AppText variant="number" color="primary" align="right" style={styles.percent}>
-          {percentText}
-        </AppText>
-      )}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  scaleRow: { paddingVertical: 0 },
-  percent: { minWidth: 64 },
-});
+const styles = StyleSheet.create({ scaleRow: { paddingVertical: 0 } });

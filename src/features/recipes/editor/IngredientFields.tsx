@@ -8,14 +8,14 @@ import { spacing } from '@/theme';
 import { layout } from '@/ui/layout';
 import { FieldError, NumberField, TextField } from '@/ui/TextField';
 
-import { bindField, bindNextKey } from './bindField';
+import { bindNarrowField, bindNextKey } from './bindField';
 import { IngredientTag } from './IngredientTag';
 import { BlankTag } from './RowTag';
 import type { FormRowProps } from './useFormRows';
 
 // Both widths grow with the system text size, until the row wraps.
 const MIN_NAME_WIDTH = 100;
-const GRAMS_WIDTH = 82;
+const GRAMS_WIDTH = 90;
 const FIELD_GAP = 6;
 
 export const IngredientFields = memo(function IngredientFields({
@@ -41,24 +41,20 @@ export const IngredientFields = memo(function IngredientFields({
     <View style={[layout.tightStack, styles.row]}>
       <View style={styles.fields}>
         <TextField
-          {...bindField(name)}
+          {...bindNarrowField(name)}
           {...bindNextKey(focusAfterName)}
           label={t('recipes.ingredient.nameLabel', { number })}
           isLabelHidden
-          errorMessage={undefined}
-          isInvalid={name.fieldState.invalid}
           placeholder={t('recipes.ingredient.placeholder')}
           maxLength={MAX_NAME_LENGTH}
           style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}
         />
         <View style={styles.amount}>
           <NumberField
-            {...bindField(grams)}
+            {...bindNarrowField(grams)}
             {...bindNextKey(focusAfterGrams)}
             label={t('recipes.ingredient.gramsLabel', { number })}
             isLabelHidden
-            errorMessage={undefined}
-            isInvalid={grams.fieldState.invalid}
             unit={t('recipes.ingredient.gramsUnit')}
             style={{ width: GRAMS_WIDTH * fontScale }}
           />
@@ -69,7 +65,6 @@ export const IngredientFields = memo(function IngredientFields({
           )}
         </View>
       </View>
-      {/* The fields are too narrow to hold their own messages. */}
       <FieldError message={name.fieldState.error?.message} />
       <FieldError message={grams.fieldState.error?.message} />
     </View>

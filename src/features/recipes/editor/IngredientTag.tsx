@@ -13,11 +13,12 @@ import { View } from 'react-native';
 import { t } from '@/i18n';
 import { INGREDIENT_ROLES, type IngredientRole } from '@/lib/recipe';
 import { AppText } from '@/ui/AppText';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import type { IconSource } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
 
 import { resolveIngredientType } from './formValues';
+import { LabeledChipGroup } from './LabeledChipGroup';
 import { RowTag, type RowTagSource, type TagTone } from './RowTag';
 
 // Flour and water are coloured because the percentages and hydration depend on them.
@@ -61,20 +62,15 @@ export function IngredientTag({ form, actions, index, name }: RowTagSource): Rea
           onPress={() => field.onChange({ isFlour: !isFlour, role })}
         />
       </View>
-      <View style={layout.tightStack}>
-        <AppText variant="label" aria-hidden>
-          {t('recipes.ingredient.roleLabel')}
-        </AppText>
-        <ChipGroup
-          accessibilityLabel={t('recipes.ingredient.roleLabel')}
-          choices={[null, ...INGREDIENT_ROLES].map((value) => ({
-            value,
-            label: t(`recipes.ingredient.role.${value ?? 'none'}`),
-          }))}
-          value={role}
-          onChange={(chosenRole) => field.onChange({ isFlour, role: chosenRole })}
-        />
-      </View>
+      <LabeledChipGroup
+        label={t('recipes.ingredient.roleLabel')}
+        choices={[null, ...INGREDIENT_ROLES].map((value) => ({
+          value,
+          label: t(`recipes.ingredient.role.${value ?? 'none'}`),
+        }))}
+        value={role}
+        onChange={(chosenRole) => field.onChange({ isFlour, role: chosenRole })}
+      />
     </RowTag>
   );
 }

@@ -12,8 +12,9 @@ import { layout } from '@/ui/layout';
 import { FieldError, NumberField, TextField } from '@/ui/TextField';
 
 import { listCategoryChoices } from '../categoryChoices';
-import { bindField, bindNextKey } from './bindField';
+import { bindField, bindNarrowField, bindNextKey } from './bindField';
 import type { RecipeForm } from './formValues';
+import { LabeledChipGroup } from './LabeledChipGroup';
 
 interface OverviewFieldsProps {
   form: RecipeForm;
@@ -41,9 +42,8 @@ export function OverviewFields({ form, focusesName }: OverviewFieldsProps): Reac
         autoCapitalize="words"
         inputStyle={styles.name}
       />
-      <ChipGroup
-        isScrollable
-        accessibilityLabel={t('recipes.editor.category')}
+      <LabeledChipGroup
+        label={t('recipes.editor.category')}
         choices={listCategoryChoices()}
         value={category.value}
         onChange={category.onChange}
@@ -60,11 +60,9 @@ export function OverviewFields({ form, focusesName }: OverviewFieldsProps): Reac
           />
           <View style={styles.oven}>
             <NumberField
-              {...bindField(ovenTemp)}
+              {...bindNarrowField(ovenTemp)}
               {...bindNextKey(() => form.setFocus('ingredients.0.name'))}
               label={t('recipes.editor.oven')}
-              errorMessage={undefined}
-              isInvalid={ovenTemp.fieldState.invalid}
               style={layout.grow}
             />
             <ChipGroup

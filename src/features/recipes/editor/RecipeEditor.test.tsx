@@ -227,6 +227,26 @@ describe('editing a recipe', () => {
     expect((await saveAndReadRecipe(device))[listName]).toEqual(recipe[listName].slice(1));
   });
 
+  test('Undo puts a removed stage back in its position', async () => {
+    const device = await renderApp(editUrl, { recipes: [recipe] });
+    await press('Options for stage Proof: Proof');
+    await press('Remove');
+
+    await press('Undo');
+
+    expect((await saveAndReadRecipe(device)).stages).toEqual(recipe.stages);
+  });
+
+  test('Undo is withdrawn once the recipe is saved', async () => {
+    await renderApp(editUrl, { recipes: [recipe] });
+    await press('Options for Salt: Salt');
+    await press('Remove');
+
+    await press('Save recipe');
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   test('a recipe that does not exist is not found', async () => {
     await renderApp(editUrl);
 

@@ -7,16 +7,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { t } from '@/i18n';
 import { STAGE_KINDS, type StageKind } from '@/lib/recipe';
-import { AppText } from '@/ui/AppText';
-import { ChipGroup } from '@/ui/Chip';
 import type { IconSource } from '@/ui/Icon';
-import { layout } from '@/ui/layout';
 
 import { resolveStageKind } from './formValues';
+import { LabeledChipGroup } from './LabeledChipGroup';
 import { RowTag, type RowTagSource } from './RowTag';
 
 const KIND_ICONS: Record<StageKind, IconSource> = {
@@ -45,17 +42,12 @@ export function StageTag({ form, actions, index, name }: RowTagSource): ReactNod
       actions={actions}
       index={index}
     >
-      <View style={layout.tightStack}>
-        <AppText variant="label" aria-hidden>
-          {t('recipes.stage.kindLabel')}
-        </AppText>
-        <ChipGroup
-          accessibilityLabel={t('recipes.stage.kindLabel')}
-          choices={STAGE_KINDS.map((value) => ({ value, label: t(`recipes.stage.kind.${value}`) }))}
-          value={kind}
-          onChange={field.onChange}
-        />
-      </View>
+      <LabeledChipGroup
+        label={t('recipes.stage.kindLabel')}
+        choices={STAGE_KINDS.map((value) => ({ value, label: t(`recipes.stage.kind.${value}`) }))}
+        value={kind}
+        onChange={field.onChange}
+      />
     </RowTag>
   );
 }

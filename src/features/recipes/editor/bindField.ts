@@ -19,6 +19,12 @@ export function bindField({ field, fieldState }: TextController): Partial<TextFi
   };
 }
 
+/** As `bindField`, for a field too narrow to hold its message. The caller shows it below the row. */
+export function bindNarrowField(controller: TextController): Partial<TextFieldProps> {
+  const { errorMessage, ...fieldProps } = bindField(controller);
+  return { ...fieldProps, isInvalid: errorMessage !== undefined, accessibilityHint: errorMessage };
+}
+
 /** Returns the TextField props that make the return key run `focusNext` with the keyboard open. */
 export function bindNextKey(focusNext: () => void): Partial<TextFieldProps> {
   return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNext };

@@ -1,5 +1,8 @@
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useFieldArray } from 'react-hook-form';
+
+import { t } from '@/i18n';
+import { dismissNotice, showNotice, useNoticeStore, type Notice } from '@/state/notice';
 
 import { createBlankIngredient, createBlankStage, isBlankRow, type RecipeForm } from './formValues';
 
@@ -27,20 +30,50 @@ export function useFormRows(
   form: RecipeForm,
   name: keyof typeof BLANK_ROW_FACTORIES,
 ): { rowKeys: string[]; actions: RowActions } {
-  const { fields, append, move, remove } = useFieldArray({ control: form.control, name });
+  const { fields, append, insert, move, remove } = useFieldArray({ control: form.control, name });
   const rowKeys = useMemo(() => fields.map((field) => field.id), [fields]);
-  const actions = useMemo(
-    () => ({
-      ensureBlankRow: () => {
-        const lastRow = form.getValues(name).at(-1);
-        if (lastRow && isBlankRow(lastRow)) return;
-        append(BLANK_ROW_FACTORIES[name](), { shouldFocus: false });
-      },
-      countMovableRows: () => form.getValues(name).length - 1,
-      moveRow: move,
-      removeRow: remove,
-    }),
-    [append, form, move, name, remove],
-  );
+  const showUndoNotice = useScreenNotice();
+
+  const actions = useMemo(() => {
+    function ensureBlankRow(): void {
+      const lastRow = form.getValues(name).at(-1);
+      if (lastRow && isBlankRow(lastRow)) return;
+      append(BLANK_ROW_FACTORIES[name](), { shouldFocus: false });
+    }
+
+    function countMovableRows(): number {
+      return form.getValues(name).length - 1;
+    }
+
+    function removeRow(index: number): void {
+      const row = form.getValues(name)[index];
+      remove(index);
+      if (!row || isBlankRow(row)) return;
+      const restoreRow = (): void =>
+        insert(Math.min(index, countMovableRows()), row, { shouldFocus: false });
+      showUndoNotice({
+        message: t(`recipes.editor.removed.${name}`),
+        action: { label: t('common.undo'), onPress: restoreRow },
+      });
+    }
+
+    return { ensureBlankRow, countMovableRows, moveRow: move, removeRow };
+  }, [append, form, insert, move, name, remove, showUndoNotice]);
+
   return { rowKeys, actions };
+}
+
+/** Returns a `showNotice` whose notice closes with the screen, since its action needs the form. */
+function useScreenNotice(): (notice: Notice) => void {
+  const noticeRef = useRef<Notice | null>(null);
+  useEffect(
+    () => () => {
+      if (useNoticeStore.getState().notice === noticeRef.current) dismissNotice();
+    },
+    [],
+  );
+  return useCallback((notice) => {
+    noticeRef.current = notice;
+    showNotice(notice);
+  }, []);
 }
