@@ -6,6 +6,7 @@ import type { SqlConnection } from '@/services/sqlConnection';
 import { saveEntitlement } from '@/state/entitlement';
 
 import { PRO_ENTITLEMENT } from '../fakes/entitlement';
+import { loadEdgeCaseJournal } from '../sample/edgeCaseJournal';
 import { loadLargeJournal } from '../sample/largeJournal';
 import { loadSampleJournal } from '../sample/sampleJournal';
 import { getDevServerUrl } from '../serverClients';
@@ -44,6 +45,8 @@ export function createBrowserApp(): ComponentType {
     const connection = await browserServices.openSqlConnection();
     if (journal === 'sample') {
       await loadSampleJournal(await openDatabase(connection), browserServices.photoStorage);
+    } else if (journal === 'edge-cases') {
+      await loadEdgeCaseJournal(await openDatabase(connection));
     } else if (journal === 'large') {
       await loadLargeJournal(await openDatabase(connection), {
         recipeCount: Number(recipes ?? 50),

@@ -25,6 +25,7 @@ export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
   const hasPercentages = rows.some(
     ({ percentages }) => percentages.baseline !== null || percentages.target !== null,
   );
+  const hasVisibleValues = isExpanded || hydration !== null || unchangedRows.length < rows.length;
   const title = t('compare.table.ingredients');
 
   function renderRow(row: IngredientRow, index: number): ReactNode {
@@ -34,7 +35,7 @@ export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
 
   return (
     <RowCard>
-      <TableHeader title={title} labels={labels} />
+      <TableHeader title={title} labels={hasVisibleValues ? labels : undefined} />
       {rows.filter(isChange).map(renderRow)}
       {hydration && <ValueRow row={displayHydration(hydration, formatter)} labels={labels} />}
       {batchFactor !== 1 && (

@@ -20,6 +20,7 @@ export function ProcessTable(props: TableProps & { values: BakePair<BakeValues> 
 
   const stageRows = rows.filter((row) => row.kind === 'stage');
   const unchangedRows = rows.filter((row) => !isChange(row));
+  const hasVisibleValues = isExpanded || unchangedRows.length < rows.length;
   const title = stageRows.length > 0 ? t('compare.table.process') : t('compare.table.oven');
 
   function renderRow(row: MeasuredRow, index: number): ReactNode {
@@ -29,7 +30,7 @@ export function ProcessTable(props: TableProps & { values: BakePair<BakeValues> 
 
   return (
     <RowCard>
-      <TableHeader title={title} labels={labels} />
+      <TableHeader title={title} labels={hasVisibleValues ? labels : undefined} />
       {rows.filter(isChange).map(renderRow)}
       {stageRows.length > 0 && (
         <StageTimeline changedRows={stageRows.filter(isChange)} labels={labels} values={values} />

@@ -20,6 +20,9 @@ import { Highlight } from './Highlight';
 import { buildSpokenRow, type RowDisplay } from './rowDisplay';
 import { SIDES, type SideLabels } from './sides';
 
+// A longer name takes a line of its own, above the values.
+const MAX_INLINE_NAME_LENGTH = 24;
+
 export const DIRECTION_ICONS = { up: ArrowUp, down: ArrowDown, added: Plus, removed: Minus };
 
 export function TableHeader({ title, labels }: { title: string; labels?: SideLabels }): ReactNode {
@@ -50,13 +53,18 @@ interface ValueRowProps {
 
 export function ValueRow({ row, labels, index = 0 }: ValueRowProps): ReactNode {
   const isHighlighted = row.status !== 'unchanged' && row.status !== 'scaled';
+  const hasLongName = row.name.length > MAX_INLINE_NAME_LENGTH;
+  const name = (
+    <AppText variant={isHighlighted ? 'bodyStrong' : 'body'} style={styles.nameText}>
+      {row.name}
+    </AppText>
+  );
   return (
     <Row accessibilityLabel={buildSpokenRow(row, labels)} style={styles.row}>
       {isHighlighted && <Highlight index={index} />}
+      {hasLongName && name}
       <View style={[styles.nameColumn, styles.name]}>
-        <AppText variant={isHighlighted ? 'bodyStrong' : 'body'} style={styles.nameText}>
-          {row.name}
-        </AppText>
+        {!hasLongName && name}
         {row.difference && (
           <Badge icon={DIRECTION_ICONS[row.difference.direction]} label={row.difference.label} />
         )}
@@ -112,7 +120,7 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.xs, rowGap: spacing.xs },
   nameColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   name: { alignItems: 'flex-start', gap: 2 },
-  nameText: { maxWidth: '100%' },
-  valueColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  valueColumn: { minWidth: 67 },
+  nameText: { width: '100%' },
+  valueColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  valueColumn: { minWidth: 65 },
 });

@@ -96,5 +96,9 @@ function toMidSentenceName(name: string): string {
 function truncateText(text: string): string {
   const characters = [...text];
   if (characters.length <= MAX_QUOTED_LENGTH) return text;
-  return `${characters.slice(0, MAX_QUOTED_LENGTH).join('').trimEnd()}…`;
+  const wholeWords = characters
+    .slice(0, MAX_QUOTED_LENGTH)
+    .join('')
+    .replace(/\s+\S*$/, '');
+  return `${wholeWords}…`;
 }
