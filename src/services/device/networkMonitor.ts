@@ -9,9 +9,17 @@ function isOnline(state: NetworkState): boolean {
 
 export const deviceNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
-    const notifyListener = (state: NetworkState): void => listener(isOnline(state));
-    const subscription = addNetworkStateListener(notifyListener);
-    void getNetworkStateAsync().then(notifyListener);
-    return () => subscription.remove();
+    let isInitialStateNeeded = true;
+    const subscription = addNetworkStateListener((state) => {
+      isInitialStateNeeded = false;
+      listener(isOnline(state));
+    });
+    void getNetworkStateAsync().then((state) => {
+      if (isInitialStateNeeded) listener(isOnline(state));
+    });
+    return () => {
+      isInitialStateNeeded = false;
+      subscription.remove();
+    };
   },
 };
