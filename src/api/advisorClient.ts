@@ -1,4 +1,4 @@
-import type { Schemas } from './errors';
+import { ApiError, type Schemas } from './errors';
 import type { HttpClient } from './httpClient';
 
 export const ADVISOR_TIMEOUT_MS = 20_000;
@@ -17,6 +17,8 @@ export function createAdvisorClient(httpClient: HttpClient): AdvisorClient {
         data: request,
         timeoutMs: ADVISOR_TIMEOUT_MS,
       });
+      // A Wi-Fi sign-in page answers 200 too.
+      if (typeof reply.text !== 'string') throw new ApiError('unreachable');
       return reply.text;
     },
   };

@@ -1,8 +1,8 @@
-import type { Schemas } from './errors';
+import { ApiError, type Schemas } from './errors';
 import type { HttpClient } from './httpClient';
 
 // Long enough for a full-size photo on a slow mobile connection.
-export const TRANSFER_TIMEOUT_MS = 60_000;
+const TRANSFER_TIMEOUT_MS = 60_000;
 
 /** Each request rejects with an ApiError. */
 export interface PhotoBackupClient {
@@ -14,6 +14,7 @@ export interface PhotoBackupClient {
   deletePhoto(photoId: string): Promise<void>;
 }
 
+/** Response bodies are checked, because a Wi-Fi sign-in page answers 200 too. */
 export function createPhotoBackupClient(httpClient: HttpClient): PhotoBackupClient {
   return {
     async uploadPhoto(photoId, jpegBytes) {
@@ -24,16 +25,20 @@ export function createPhotoBackupClient(httpClient: HttpClient): PhotoBackupClie
         headers: { 'Content-Type': 'image/jpeg' },
         timeoutMs: TRANSFER_TIMEOUT_MS,
       });
+      if (typeof backup.handle !== 'string') throw new ApiError('unreachable');
       return backup.handle;
     },
 
-    downloadPhoto: (photoId) =>
-      httpClient.sendAuthenticated<ArrayBuffer>({
+    async downloadPhoto(photoId) {
+      const bytes = await httpClient.sendAuthenticated<ArrayBuffer>({
         method: 'GET',
         url: buildPhotoUrl(photoId),
         responseType: 'arraybuffer',
         timeoutMs: TRANSFER_TIMEOUT_MS,
-      }),
+      });
+      if (!hasJpegSignature(bytes)) throw new ApiError('unreachable');
+      return bytes;
+    },
 
     async deletePhoto(photoId) {
       await httpClient.sendAuthenticated({ method: 'DELETE', url: buildPhotoUrl(photoId) });
@@ -43,4 +48,9 @@ export function createPhotoBackupClient(httpClient: HttpClient): PhotoBackupClie
 
 function buildPhotoUrl(photoId: string): string {
   return `/photos/${encodeURIComponent(photoId)}`;
+}
+
+function hasJpegSignature(bytes: ArrayBuffer): boolean {
+  const [firstByte, secondByte] = new Uint8Array(bytes);
+  return firstByte === 0xff && secondByte === 0xd8;
 }

@@ -59,7 +59,7 @@ export function Composer({ draft, linkedBake, ...props }: ComposerProps): ReactN
           variant="primary"
           icon={ArrowUp}
           label={t('advisor.composer.send')}
-          isDisabled={!props.canAsk || questionLength === 0 || isTooLong}
+          isDisabled={!props.canAsk || draft.isSubmitting || questionLength === 0 || isTooLong}
           onPress={() => draft.submit(linkedBake?.id ?? null)}
           style={styles.sendButton}
         />

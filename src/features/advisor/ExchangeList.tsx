@@ -19,7 +19,7 @@ interface ExchangeListProps {
   requestsByQuestionId: Map<string, ReplyRequest>;
   canRetry: boolean;
   onRetry: (question: AdvisorMessage) => void;
-  /** Shown below the newest exchange. */
+  /** Shown below the newest exchange, once it is answered. */
   footer: ReactElement | null;
 }
 
@@ -64,7 +64,7 @@ export function ExchangeList({ ref, query, ...props }: ExchangeListProps): React
       data={exchanges}
       keyExtractor={(exchange) => exchange.question.id}
       renderItem={({ item, index }) => renderExchange(item, index)}
-      ListHeaderComponent={props.footer}
+      ListHeaderComponent={exchanges[0]?.replyText === null ? null : props.footer}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       windowSize={7}

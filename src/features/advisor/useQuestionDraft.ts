@@ -7,14 +7,17 @@ import type { AdvisorMessage } from '@/lib/advisor';
 import { createId } from '@/lib/ids';
 import { useDatabase, useServices } from '@/state/appContext';
 import { useDatabaseMutation, useDatabaseQuery } from '@/state/queries';
+import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 
 const DRAFT_KEY = 'advisorQuestion';
+export const DRAFT_DEBOUNCE_MS = 250;
 
 export interface QuestionDraft {
   text: string;
   changeText: (text: string) => void;
   /** Stores the draft as a question. The text stays in the composer if that fails. */
   submit: (bakeId: string | null) => void;
+  isSubmitting: boolean;
 }
 
 export function useStoredDraftText(): UseQueryResult<string> {
@@ -24,7 +27,7 @@ export function useStoredDraftText(): UseQueryResult<string> {
   });
 }
 
-/** The composer's text, stored on each change so that leaving the screen loses nothing. */
+/** The composer's text, stored after each pause in typing so that leaving the screen loses nothing. */
 export function useQuestionDraft(
   initialText: string,
   onQuestionStored: (question: AdvisorMessage) => void,
@@ -32,8 +35,8 @@ export function useQuestionDraft(
   const database = useDatabase();
   const { clock } = useServices();
   const [text, setText] = useState(initialText);
-  // A ref, because a second tap comes before the next render.
-  const isSubmittingRef = useRef(false);
+  // Not cleared on unmount, so that the last change is still stored.
+  const saveTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const storeMutation = useDatabaseMutation('advisor', async (target, question: AdvisorMessage) => {
     await target.runTransaction(async (transaction) => {
@@ -44,29 +47,26 @@ export function useQuestionDraft(
     onQuestionStored(question);
   });
 
-  function changeText(newText: string): void {
-    setText(newText);
-    // The composer still holds the text after a failed draft write, and Send reports failures.
-    saveDraft(database, DRAFT_KEY, newText).catch(() => undefined);
-  }
-
-  function submit(bakeId: string | null): void {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    const question: AdvisorMessage = {
+  const submission = useExclusiveMutation((bakeId: string | null) => {
+    clearTimeout(saveTimeoutRef.current);
+    return storeMutation.mutateAsync({
       id: createId(),
       role: 'user',
       text: text.trim(),
       bakeId,
       questionId: null,
       createdAt: new Date(clock.getNow()).toISOString(),
-    };
-    storeMutation.mutate(question, {
-      onSettled: () => {
-        isSubmittingRef.current = false;
-      },
     });
+  });
+
+  function changeText(newText: string): void {
+    setText(newText);
+    clearTimeout(saveTimeoutRef.current);
+    saveTimeoutRef.current = setTimeout(() => {
+      // The composer still holds the text after a failed draft write, and Send reports failures.
+      saveDraft(database, DRAFT_KEY, newText).catch(() => undefined);
+    }, DRAFT_DEBOUNCE_MS);
   }
 
-  return { text, changeText, submit };
+  return { text, changeText, submit: submission.start, isSubmitting: submission.isPending };
 }

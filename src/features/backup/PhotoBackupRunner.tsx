@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDatabase, useServices } from '@/state/appContext';
 import { useCustomerId, useIsPro } from '@/state/entitlement';
 import { reloadScope, useDatabaseQuery } from '@/state/queries';
-import { useServerAccess } from '@/state/serverAccess';
+import { useHasPendingPurchase } from '@/state/serverAccess';
 import { useForegroundEffect } from '@/state/useForegroundEffect';
 
 import { createBackupWorker, type BackupWorker } from './backupWorker';
@@ -13,17 +13,23 @@ import { downloadRequestStore } from './downloadRequests';
 /** Runs the backup worker for as long as the app is open. */
 export function PhotoBackupRunner(): null {
   const queryClient = useQueryClient();
+  const { networkMonitor } = useServices();
   const worker = useBackupWorker();
   const customerId = useCustomerId();
-  const serverAccess = useServerAccess();
-  const isOnline = serverAccess !== 'offline';
-  const canUpload = useIsPro() && serverAccess === 'available';
+  const hasPendingPurchase = useHasPendingPurchase();
+  const canUpload = useIsPro() && !hasPendingPurchase;
 
   useEffect(() => {
-    if (!isOnline || customerId === null) return;
-    worker.setConnection({ customerId, canUpload });
-    return () => worker.setConnection(null);
-  }, [worker, isOnline, customerId, canUpload]);
+    if (customerId === null) return;
+    // Not useIsOnline, which assumes a connection until the system has reported.
+    const unsubscribe = networkMonitor.subscribe((isOnline) =>
+      worker.setConnection(isOnline ? { customerId, canUpload } : null),
+    );
+    return () => {
+      unsubscribe();
+      worker.setConnection(null);
+    };
+  }, [worker, networkMonitor, customerId, canUpload]);
 
   useEffect(() => downloadRequestStore.subscribe(worker.wake), [worker]);
   useForegroundEffect(worker.resume);

@@ -1,6 +1,6 @@
 export const advisor = {
   title: 'Advisor',
-  label: 'Up to 30 questions a day',
+  label: '30 questions a day',
   intro: {
     label: 'Your baking advisor',
     title: 'What would you like to get better at?',
@@ -27,8 +27,8 @@ export const advisor = {
     send: 'Send',
     length: '{{used}} / {{max}}',
     lengthLabel: '{{used}} of {{max}} characters',
-    sentAlone: 'Only this question is sent, not earlier ones.',
-    sentWithBake: 'Also sends this bake’s recipe, changes, notes and rating. Never photos.',
+    sentAlone: 'Only this question is sent.',
+    sentWithBake: 'Sends the recipe, changes, notes and rating. Never photos.',
   },
   blocked: {
     offline: 'Advisor needs a connection',
