@@ -21,7 +21,7 @@ export async function listTimers(executor: SqlExecutor, now: number): Promise<Ti
 
 /** Rewrites the whole table, which the timer limit keeps small. */
 export async function replaceTimers(transaction: SqlExecutor, timers: Timer[]): Promise<void> {
-  await deleteAllTimers(transaction);
+  await transaction.query('DELETE FROM timers');
   await transaction.query(
     `INSERT INTO timers (id, label, duration_ms, remaining_ms, started_at, is_acknowledged, position)
      SELECT value ->> 'id', value ->> 'label', value ->> 'durationMs', value ->> 'remainingMs',
@@ -29,8 +29,4 @@ export async function replaceTimers(transaction: SqlExecutor, timers: Timer[]): 
      FROM json_each(?)`,
     [JSON.stringify(timers)],
   );
-}
-
-export async function deleteAllTimers(executor: SqlExecutor): Promise<void> {
-  await executor.query('DELETE FROM timers');
 }

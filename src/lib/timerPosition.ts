@@ -30,11 +30,9 @@ export function listFinishedStageIds(recipeTimers: StageTimer[]): string[] {
     .filter((stageId) => !activeStageIds.includes(stageId));
 }
 
-/** Returns null after the last stage. A stage of 0 minutes was skipped in the source bake. */
+/** Returns null after the last stage. */
 export function buildNextStageRequest(position: RecipePosition): TimerRequest | null {
-  const stageIndex = position.stages.findIndex(
-    (stage, index) => index > position.stageIndex && stage.minutes > 0,
-  );
+  const stageIndex = position.stageIndex + 1;
   const stage = position.stages[stageIndex];
   if (!stage) return null;
   return { label: stage.name, minutes: stage.minutes, position: { ...position, stageIndex } };

@@ -18,22 +18,20 @@ export function CompactTimer({ timer, actions }: TimerProps): ReactNode {
   return (
     <Card style={styles.card}>
       {timer.position && <AppText variant="label">{describePosition(timer.position)}</AppText>}
-      <View style={layout.wrappingRow}>
-        <View style={styles.text}>
-          <View style={[layout.wrappingRow, styles.titleRow]}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
-              {timer.label}
-            </AppText>
-            <AppText variant="small" color="onSurfaceVariant" style={layout.shrink}>
-              {statusText}
-            </AppText>
-          </View>
-          <Countdown
-            timer={timer}
-            variant="numberLarge"
-            color={timer.state === 'done' ? 'success' : 'timer'}
-          />
-        </View>
+      <View style={[layout.wrappingRow, styles.titleRow]}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
+          {timer.label}
+        </AppText>
+        <AppText variant="small" color="onSurfaceVariant" style={layout.shrink}>
+          {statusText}
+        </AppText>
+      </View>
+      <View style={[layout.wrappingRow, styles.countdownRow]}>
+        <Countdown
+          timer={timer}
+          variant="numberLarge"
+          color={timer.state === 'done' ? 'success' : 'timer'}
+        />
         <TimerControls timer={timer} actions={actions} />
       </View>
       {nextStep && <Button variant="secondary" {...nextStep} style={styles.nextStep} />}
@@ -43,7 +41,7 @@ export function CompactTimer({ timer, actions }: TimerProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   titleRow: { alignItems: 'baseline', rowGap: 0 },
+  countdownRow: { justifyContent: 'space-between', marginTop: spacing.xs },
   nextStep: { marginTop: spacing.sm, marginBottom: spacing.xs },
 });

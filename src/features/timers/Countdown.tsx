@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { formatCountdown, getRemainingSeconds, MS_PER_SECOND, type Timer } from '@/lib/timer';
 import { useFormatter } from '@/state/appContext';
-import { opacities, radii, type ColorName, type TextVariant } from '@/theme';
+import { fontFamilies, opacities, radii, type ColorName, type TextVariant } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { useColors } from '@/ui/useColors';
 
@@ -19,9 +19,17 @@ interface CountdownProps {
 
 export function Countdown({ timer, variant, color }: CountdownProps): ReactNode {
   const remainingSeconds = useRemainingSeconds(timer);
+  const isDone = timer.state === 'done';
   return (
-    <AppText role="timer" variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
-      {timer.state === 'done' ? t('timers.done') : formatCountdown(remainingSeconds)}
+    <AppText
+      role="timer"
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={isDone && styles.doneText}
+    >
+      {isDone ? t('timers.done') : formatCountdown(remainingSeconds)}
     </AppText>
   );
 }
@@ -54,6 +62,7 @@ export function useStatusText(timer: Timer): string {
 }
 
 const styles = StyleSheet.create({
+  doneText: { fontFamily: fontFamilies.title },
   bar: { height: 12, borderRadius: radii.pill, overflow: 'hidden' },
   track: { opacity: opacities.disabled },
 });

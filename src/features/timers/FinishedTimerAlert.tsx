@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -11,6 +11,7 @@ import { playSuccessHaptic } from '@/ui/haptics';
 
 import { describeCompletion } from './timerText';
 import { useNextStep } from './useNextStep';
+import { useOpenTimers } from './useOpenTimers';
 import type { TimerActions } from './useTimerActions';
 
 interface FinishedTimerAlertProps {
@@ -29,6 +30,7 @@ export function FinishedTimerAlert({
   const [firstTimer] = timers;
   const formatter = useFormatter();
   const nextStep = useNextStep(firstTimer, actions);
+  const openTimers = useOpenTimers();
   const isTimersTabVisible = usePathname() === '/timers';
   const hasSeveralTimers = timers.length > 1;
   const { title, body } = hasSeveralTimers
@@ -50,7 +52,7 @@ export function FinishedTimerAlert({
 
   function getMainAction(): Action {
     if (hasSeveralTimers) {
-      return { label: t('timers.finished.openTimers'), onPress: () => router.navigate('/timers') };
+      return { label: t('timers.finished.openTimers'), onPress: () => openTimers() };
     }
     if (nextStep) return nextStep;
     return {

@@ -28,7 +28,7 @@ import { useTimers } from './useTimers';
 interface StageListProps {
   recipeId: string;
   recipeName: string;
-  /** May carry a past bake's minutes, where 0 is a skipped stage. */
+  /** May carry a past bake's minutes. Each stage lasts at least 1 minute. */
   stages: Stage[];
   /** The route that the last stage offers, such as /bakes/new?recipeId=…&factor=2. */
   logBakePath: string;

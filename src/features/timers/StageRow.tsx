@@ -10,7 +10,6 @@ import type { Timer } from '@/lib/timer';
 import { useFormatter } from '@/state/appContext';
 import { borderWidths, radii, sizes, spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
-import { Badge } from '@/ui/Badge';
 import { Icon, type IconSource } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
 import { Row } from '@/ui/Row';
@@ -85,7 +84,6 @@ function StageMarker({ number, status }: { number: number; status: StageStatus }
 
 function StartButton({ stage, onPress }: { stage: Stage; onPress: () => void }): ReactNode {
   const duration = useFormatter().formatDuration(stage.minutes);
-  if (stage.minutes === 0) return <Badge tone="muted" label={t('timers.stages.skipped')} />;
   return (
     <StageButton
       icon={Play}

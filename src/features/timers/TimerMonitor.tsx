@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import type { Timer } from '@/lib/timer';
 import { useServices } from '@/state/appContext';
@@ -9,12 +8,12 @@ import { useForegroundEffect } from '@/state/useForegroundEffect';
 import { useRemainingSeconds } from './Countdown';
 import { FinishedTimerAlert } from './FinishedTimerAlert';
 import { useNotificationSync } from './useNotificationSync';
+import { useOpenTimers } from './useOpenTimers';
 import { useTimerActions } from './useTimerActions';
 import { reloadTimers, useTimers } from './useTimers';
 
 /** Runs on every screen: reconciles notifications, opens a tapped one, and alerts in the app. */
 export function TimerMonitor(): ReactNode {
-  const { notificationScheduler } = useServices();
   const { data: timers = [] } = useTimers();
   const actions = useTimerActions();
   const syncNotifications = useNotificationSync();
@@ -22,7 +21,7 @@ export function TimerMonitor(): ReactNode {
   const [acknowledgedIds, setAcknowledgedIds] = useState<string[]>([]);
 
   useForegroundEffect(() => void syncNotifications());
-  useEffect(() => notificationScheduler.subscribeToTaps(openTimer), [notificationScheduler]);
+  useTimerRemovalEffect(timers, () => void syncNotifications());
 
   const runningTimers = timers.filter((timer) => timer.state === 'running');
   const unseenTimers = timers.filter(
@@ -38,6 +37,7 @@ export function TimerMonitor(): ReactNode {
 
   return (
     <>
+      <NotificationTapListener />
       {runningTimers.map((timer) => (
         <ExpiryWatcher key={timer.id} timer={timer} />
       ))}
@@ -53,6 +53,16 @@ export function TimerMonitor(): ReactNode {
   );
 }
 
+function NotificationTapListener(): null {
+  const { notificationScheduler } = useServices();
+  const openTimers = useEffectEvent(useOpenTimers());
+  useEffect(
+    () => notificationScheduler.subscribeToTaps((timerId) => openTimers(timerId)),
+    [notificationScheduler],
+  );
+  return null;
+}
+
 /** Reloads the timers when `timer` reaches zero, which changes its state to done. */
 function ExpiryWatcher({ timer }: { timer: Timer }): null {
   const queryClient = useQueryClient();
@@ -63,8 +73,14 @@ function ExpiryWatcher({ timer }: { timer: Timer }): null {
   return null;
 }
 
-function openTimer(timerId: string): void {
-  router.navigate({ pathname: '/timers', params: { timerId } });
+/** Logging a bake deletes done timers in SQL, which leaves their notifications to be removed. */
+function useTimerRemovalEffect(timers: Timer[], effect: () => void): void {
+  const runEffect = useEffectEvent(effect);
+  const previousCountRef = useRef(timers.length);
+  useEffect(() => {
+    if (timers.length < previousCountRef.current) runEffect();
+    previousCountRef.current = timers.length;
+  }, [timers.length]);
 }
 
 function isNonEmpty(timers: Timer[]): timers is [Timer, ...Timer[]] {

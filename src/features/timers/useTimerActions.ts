@@ -21,8 +21,6 @@ import { useNotificationSync } from './useNotificationSync';
 import { reloadTimers } from './useTimers';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
-// One key for all timers: after a removal, the next timer's button moves under the finger.
-const REMOVAL_TAP_KEY = Symbol('removal');
 
 export interface TimerActions {
   /** Resolves to false when no timer was stored. */
@@ -55,8 +53,8 @@ export function useTimerActions(): TimerActions {
     return isStored;
   }
 
-  async function togglePause({ id, label, state }: Timer): Promise<void> {
-    if (!acceptTap(label)) return;
+  async function togglePause({ id, state }: Timer): Promise<void> {
+    if (!acceptTap()) return;
     const isResuming = state === 'paused';
     const change = isResuming ? resumeTimer : pauseTimer;
     const isStored = await updateTimers((timers) =>
@@ -71,7 +69,7 @@ export function useTimerActions(): TimerActions {
   }
 
   async function remove(removedTimers: Timer[], message: string): Promise<void> {
-    if (!acceptTap(REMOVAL_TAP_KEY)) return;
+    if (!acceptTap()) return;
     const isStored = await updateTimers((timers) =>
       timers.filter((timer) => !removedTimers.some(({ id }) => id === timer.id)),
     );
@@ -121,20 +119,22 @@ function useTimerUpdate(): (update: (timers: Timer[]) => Timer[]) => Promise<boo
 }
 
 /**
- * The returned function is false for the second tap of a double tap on `key`. That tap would start
- * a second timer, or pause the timer that the first tap started.
+ * The returned function is false for the second tap of a double tap. Every action moves or replaces
+ * buttons, so that tap could reach another timer. A start passes its `startLabel`, and is filtered
+ * only after a start with the same label.
  */
-function useDoubleTapFilter(): (key: string | symbol) => boolean {
+function useDoubleTapFilter(): (startLabel?: string) => boolean {
   const { clock } = useServices();
-  const lastTapRef = useRef<{ key: string | symbol; time: number }>(null);
+  const lastTapRef = useRef<{ time: number; startLabel?: string }>({ time: -Infinity });
 
-  return (key) => {
+  return (startLabel) => {
     const time = clock.getNow();
     const lastTap = lastTapRef.current;
-    if (lastTap?.key === key && Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS) {
-      return false;
-    }
-    lastTapRef.current = { key, time };
+    const isWithinInterval = Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS;
+    const isDistinctStart = startLabel !== undefined && startLabel !== lastTap.startLabel;
+    if (isWithinInterval && !isDistinctStart) return false;
+
+    lastTapRef.current = { time, startLabel };
     playSelectionHaptic();
     return true;
   };

@@ -45,7 +45,6 @@ export const timers = {
     upcoming: 'Stage {{number}}',
     current: 'Stage {{number}}, current',
     finished: 'Stage {{number}}, finished',
-    skipped: 'Skipped',
     startOver: 'Start recipe over',
     startedOver: 'Back to the first stage.',
     emptyTitle: 'No stages yet',
