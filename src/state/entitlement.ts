@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { isEntitlement } from '@/lib/isEntitlement';
 import type { Entitlement } from '@/lib/tier';
 import type { SecureStore } from '@/services/secureStore';
 
@@ -44,12 +45,18 @@ export function useHasServerSession(): boolean {
   return useCustomerId() !== null;
 }
 
+function parseRecord(recordJson: string): EntitlementRecord {
+  const { entitlement, pendingPurchase } = JSON.parse(recordJson) as EntitlementRecord;
+  if (!isEntitlement(entitlement)) throw new Error(`Item "${ENTITLEMENT_KEY}" is malformed`);
+  return { entitlement, pendingPurchase };
+}
+
 /** Never rejects: the journal must open even when the secure store does not. */
 export async function loadEntitlement(secureStore: SecureStore): Promise<void> {
   try {
     const recordJson = await secureStore.readItem(ENTITLEMENT_KEY);
-    const record = recordJson ? (JSON.parse(recordJson) as EntitlementRecord) : null;
-    useEntitlementStore.setState({ ...EMPTY_RECORD, ...record, failedOperation: null });
+    const record = recordJson ? parseRecord(recordJson) : EMPTY_RECORD;
+    useEntitlementStore.setState({ ...record, failedOperation: null });
   } catch {
     useEntitlementStore.setState({ ...EMPTY_RECORD, failedOperation: 'read' });
   }

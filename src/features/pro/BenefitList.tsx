@@ -5,14 +5,12 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { t } from '@/i18n';
 import { FREE_RECORD_LIMITS, type UpgradeReason } from '@/lib/tier';
-import { AppText } from '@/ui/AppText';
 import { RowCard } from '@/ui/Card';
-import { layout } from '@/ui/layout';
 import { Row } from '@/ui/Row';
+import { RowText } from '@/ui/RowText';
 
 import { ProIconTile } from './ProIconTile';
 
@@ -39,12 +37,7 @@ export function BenefitList({ reason }: { reason: UpgradeReason | null }): React
         return (
           <Row key={name} accessibilityLabel={`${title}. ${description}`}>
             <ProIconTile icon={icon} />
-            <View style={layout.grow}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="small" color="onSurfaceVariant">
-                {description}
-              </AppText>
-            </View>
+            <RowText title={title} description={description} />
           </Row>
         );
       })}

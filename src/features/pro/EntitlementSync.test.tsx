@@ -150,6 +150,20 @@ describe('live updates', () => {
     expect(screen.getByRole('button', { name: /^Restore purchase/ })).toBeOnTheScreen();
   });
 
+  test('a live update from before a new purchase does not undo it', async () => {
+    const device = await renderApp('/profile', {
+      isPro: true,
+      settings: { account: 'unreachable' },
+    });
+    await revokePro(device);
+    const [listener] = device.services.accountClient.listeners;
+    await press('Upgrade');
+    await buyPro();
+    act(() => listener.onEntitlement(REVOKED_ENTITLEMENT));
+    await flushUpdates();
+    expect(screen.getByText(PRO_TEXT)).toBeOnTheScreen();
+  });
+
   test('a slow answer from before a new purchase does not undo it', async () => {
     const device = await renderApp('/profile', { isPro: true });
     await revokePro(device);
@@ -181,6 +195,16 @@ describe('a failing secure store', () => {
     await launchApp(device, '/profile');
     expect(screen.getByText(/couldn’t check whether you have Pro/)).toBeOnTheScreen();
   });
+
+  test.each(['{"entitlement":', '{"entitlement":{"isPro":"yes"}}'])(
+    'the damaged record %s is a failed read',
+    async (recordJson) => {
+      const device = await createTestDevice();
+      await device.services.secureStore.writeItem('entitlement', recordJson);
+      await launchApp(device, '/profile');
+      expect(screen.getByText(/couldn’t check whether you have Pro/)).toBeOnTheScreen();
+    },
+  );
 
   test('a failed read is tried again on foreground', async () => {
     const device = await createTestDevice({ isPro: true });

@@ -67,7 +67,11 @@ function useLiveEntitlement(isEnabled: boolean): void {
   useEffect(() => {
     if (!isEnabled || customerId === null) return;
     const listener: EntitlementListener = {
-      onEntitlement: (entitlement) => void applyServerEntitlement(services, entitlement),
+      onEntitlement: (entitlement) => {
+        // Until a new purchase is registered, the server still reports the lapsed account.
+        if (useEntitlementStore.getState().pendingPurchase) return;
+        void applyServerEntitlement(services, entitlement);
+      },
       onSessionEnd: (cause) => void endSession(cause),
     };
     // The request also covers a network that blocks WebSockets.

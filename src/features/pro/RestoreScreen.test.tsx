@@ -104,6 +104,14 @@ describe('the code', () => {
     expect(screen.getByText(/That code doesn’t match/)).toBeOnTheScreen();
   });
 
+  test('editing a wrong code clears its error', async () => {
+    await renderApp('/restore');
+    await requestCode();
+    await enterCode('000000');
+    await enterText('6-digit code', '00000');
+    expect(screen.queryByText(/That code doesn’t match/)).not.toBeOnTheScreen();
+  });
+
   test('an expired code says so', async () => {
     await renderApp('/restore', { settings: { account: 'expired' } });
     await requestCode();

@@ -24,7 +24,7 @@ export function UpgradeScreen(): ReactNode {
   const isPro = useIsPro();
 
   function continueToNextScreen(): void {
-    if (nextPath) router.replace(nextPath);
+    if (nextPath) router.dismissTo(nextPath);
     else goBack();
   }
   useLeaveOnUnlock(isPro, continueToNextScreen);

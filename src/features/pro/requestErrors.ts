@@ -23,7 +23,7 @@ export function describeRequestError(error: unknown): string {
     case 'token_store_failed':
       return t('pro.request.tokenStoreFailed');
     case 'not_authenticated':
-      return t('pro.deleteAccount.signedOut');
+      return t('pro.request.signedOut');
     // The address is the only field that the server checks more strictly than the form.
     case 'invalid_request':
       return t('pro.email.invalid');

@@ -27,6 +27,7 @@ export const pro = {
     rateLimitedMinutes_one: 'Too many requests. Try again in a minute.',
     rateLimitedMinutes_other: 'Too many requests. Try again in {{count}} minutes.',
     rateLimitedHours: 'Too many requests. Try again in {{count}} hours.',
+    signedOut: 'Restore your purchase first, so we know that the account is yours.',
     tokenStoreFailed: 'This phone’s secure storage isn’t responding. Restart it and try again.',
   },
   upgrade: {
@@ -144,6 +145,5 @@ export const pro = {
     confirm: 'Delete account',
     deleted: 'Your server account is deleted.',
     failed: 'Your account wasn’t deleted. {{reason}}',
-    signedOut: 'Restore your purchase first, so we know that the account is yours.',
   },
 } as const;
