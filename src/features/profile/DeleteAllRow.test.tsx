@@ -31,6 +31,13 @@ test.each([
   expect(screen.getByText(emptyTitle)).toBeOnTheScreen();
 });
 
+test('the database is not opened again', async () => {
+  const { services } = await renderApp('/profile', journal);
+  const openSqlConnection = jest.spyOn(services, 'openSqlConnection');
+  await confirmDeletion();
+  expect(openSqlConnection).not.toHaveBeenCalled();
+});
+
 test('photo files are deleted', async () => {
   const { services } = await renderApp('/profile', journal);
   await confirmDeletion();

@@ -11,6 +11,8 @@ import { showNotice } from '@/state/notice';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ActionRow } from '@/ui/Row';
 
+import { reloadAllData } from './reloadAllData';
+
 export function DeleteAllRow(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -42,7 +44,7 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
       photoStorage.deleteAllPhotos(),
       fileExchange.deleteSharedFile(),
     ]);
-    void queryClient.invalidateQueries();
+    reloadAllData(queryClient);
     const isComplete = results.every((result) => result.status === 'fulfilled');
     showNotice({ message: t(`profile.deleteAll.${isComplete ? 'done' : 'cleanupError'}`) });
   }

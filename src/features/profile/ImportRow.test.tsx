@@ -44,6 +44,14 @@ test('imported recipes show on the Recipes tab that was already open', async () 
   expect(screen.getByText('Rugbrød')).toBeOnTheScreen();
 });
 
+test('an import does not open the database again', async () => {
+  const device = await renderApp('/profile');
+  const openSqlConnection = jest.spyOn(device.services, 'openSqlConnection');
+  await pickFile(device, EXPORT_V1_TEXT);
+  await press('Import');
+  expect(openSqlConnection).not.toHaveBeenCalled();
+});
+
 test('free limits drop no record', async () => {
   const device = await renderApp('/profile');
   const recipes = Array.from({ length: 11 }, () => buildRecipe());

@@ -21,6 +21,7 @@ import { Sheet } from '@/ui/Sheet';
 
 import { describeImportError } from './describeImportError';
 import { MergeCountsCard } from './MergeCountsCard';
+import { reloadAllData } from './reloadAllData';
 
 export interface CheckedFile {
   journal: Journal;
@@ -71,7 +72,7 @@ function ImportPreview(props: CheckedFile & { onClose: () => void }): ReactNode 
   const { mutate, isPending, isError } = useMutation({
     mutationFn: () => importJournal(database, journal),
     onSuccess: () => {
-      void queryClient.invalidateQueries();
+      reloadAllData(queryClient);
       playSuccessHaptic();
       showNotice({ message: t('profile.import.done') });
       onClose();
