@@ -15,6 +15,8 @@ import { useColors } from '@/ui/useColors';
 
 import type { AdvisorFailure } from './advisorFailure';
 
+const MIN_MESSAGE_WIDTH = 190;
+
 interface FailureNoticeProps {
   /** Null for a question that was asked before the app last started. */
   failure: AdvisorFailure | null;
@@ -29,17 +31,19 @@ export function FailureNotice({ failure, canRetry, onRetry }: FailureNoticeProps
   const isLimit = failure?.reason === 'limit';
   const backgroundColor = isLimit ? colors.highlightContainer : colors.errorContainer;
   return (
-    <View style={[layout.row, styles.notice, { backgroundColor }]}>
-      <Icon source={isLimit ? Hourglass : CircleAlert} color={isLimit ? 'onSurface' : 'error'} />
-      <View style={layout.grow}>
-        <AppText role="alert" variant="bodyStrong">
-          {t(`advisor.failure.${failure?.reason ?? 'interrupted'}`)}
-        </AppText>
-        {failure?.resetsAt !== undefined && (
-          <AppText variant="small">
-            {t('advisor.failure.limitReset', { time: formatTimeOfDay(failure.resetsAt) })}
+    <View style={[layout.wrappingRow, styles.notice, { backgroundColor }]}>
+      <View style={[layout.row, styles.message]}>
+        <Icon source={isLimit ? Hourglass : CircleAlert} color={isLimit ? 'onSurface' : 'error'} />
+        <View style={layout.grow}>
+          <AppText role="alert" variant="bodyStrong">
+            {t(`advisor.failure.${failure?.reason ?? 'interrupted'}`)}
           </AppText>
-        )}
+          {failure?.resetsAt !== undefined && (
+            <AppText variant="small">
+              {t('advisor.failure.limitReset', { time: formatTimeOfDay(failure.resetsAt) })}
+            </AppText>
+          )}
+        </View>
       </View>
       <Button
         variant="text"
@@ -54,8 +58,16 @@ export function FailureNotice({ failure, canRetry, onRetry }: FailureNoticeProps
 
 const styles = StyleSheet.create({
   notice: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
     paddingHorizontal: spacing.gap,
-    paddingVertical: spacing.sm,
     borderRadius: radii.control,
+  },
+  // On a narrow screen, Retry wraps below the message.
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_MESSAGE_WIDTH,
+    paddingVertical: spacing.md,
   },
 });

@@ -7,11 +7,11 @@ import { countPhotos, type BackupProgress } from '@/lib/photoBackup';
 import { useFormatter } from '@/state/appContext';
 import { radii, spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
-import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { RowCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
+import { LockBadge } from '@/ui/LockBadge';
 import { Row } from '@/ui/Row';
 import { useColors } from '@/ui/useColors';
 
@@ -41,7 +41,7 @@ export function BackupSection(): ReactNode {
           </AppText>
         </View>
         {action && <Button variant="text" {...action} />}
-        {(kind === 'locked' || kind === 'lapsed') && <Badge tone="pro" label={t('common.pro')} />}
+        {(kind === 'locked' || kind === 'lapsed') && <LockBadge />}
       </Row>
       {KINDS_WITH_PROGRESS.includes(kind) && <ProgressRow progress={summary.progress} />}
     </RowCard>
