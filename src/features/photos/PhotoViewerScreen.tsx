@@ -36,7 +36,7 @@ export function PhotoViewerScreen(): ReactNode {
 
 function PhotoViewer({ bake, initialIndex }: { bake: Bake; initialIndex: number }): ReactNode {
   const { formatDay } = useFormatter();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const carouselRef = useRef<CarouselRef>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -89,10 +89,12 @@ function PhotoViewer({ bake, initialIndex }: { bake: Bake; initialIndex: number 
         />
       ) : (
         <Carousel
+          // The carousel keeps its first measured height, which split screen can change.
+          key={height}
           ref={carouselRef}
           data={bake.photos}
           keyExtractor={(photo) => photo.id}
-          defaultIndex={initialIndex}
+          defaultIndex={currentIndex}
           loop={false}
           itemSize={width}
           style={[layout.fill, { width }]}
@@ -130,6 +132,7 @@ function FullPhoto({ photo, label }: { photo: Photo; label: string }): ReactNode
       accessibilityLabel={label}
       source={{ uri }}
       contentFit="contain"
+      draggable={false}
       onError={() => setIsUnreadable(true)}
       style={layout.fill}
     />

@@ -102,7 +102,7 @@ export const bakes = {
         action: 'Swap something',
         hint: 'Butter for oil, or a tin for a tray',
         title: 'Swap',
-        subject: 'What you swapped (optional)',
+        subject: 'Ingredient (optional)',
         from: 'From',
         to: 'To',
         fromPlaceholder: 'Butter',

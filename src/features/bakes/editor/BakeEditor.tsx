@@ -26,12 +26,12 @@ import { BAKE_DRAFT_QUERY_KEY } from '../log/DraftBanner';
 import type { BakeFormControl, BakeFormValues } from './bakeFormValues';
 import { createBakeSchema } from './bakeSchema';
 import { ChangeFields } from './ChangeFields';
-import { DateField } from './DateField';
 import type { EditorStart } from './editorStart';
 import { FormTextField } from './FormTextField';
 import { OriginBanner } from './OriginBanner';
 import { RatingField } from './RatingField';
 import { RecipeField } from './RecipeField';
+import { useDateField } from './useDateField';
 
 /** Below this width, divided by the text scale, the date leaves no room for the title. */
 const MIN_WIDTH_FOR_HEADER_DATE = 360;
@@ -69,6 +69,7 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
     resolver: standardSchemaResolver(createBakeSchema({ decimalSeparator, getNow, storedBake })),
   });
   const { control } = form;
+  const dateField = useDateField(control);
 
   const attachments = usePhotoAttachments({
     storedPhotos: initialValues.photos,
@@ -106,19 +107,18 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
   // With no recipe yet, choosing one is the first step; otherwise changing it is a rare last one.
   const isRecipeFieldFirst = initialValues.snapshot.ingredients.length === 0;
   const isDateInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_DATE;
-  const dateField = <DateField control={control} />;
 
   return (
     <Page>
       <EditorHeader
         control={control}
         isNew={storedBake === null}
-        trailing={isDateInHeader && dateField}
+        trailing={isDateInHeader && dateField.chip}
       />
       <FormBody ref={scrollRef}>
         {isDraftRestored && <RestoredDraftBanner onStartOver={startOver} />}
         <OriginBanner control={control} />
-        {!isDateInHeader && <View style={layout.row}>{dateField}</View>}
+        {!isDateInHeader && <View style={layout.row}>{dateField.chip}</View>}
         {isRecipeFieldFirst && <RecipeField form={form} />}
         <RatingField control={control} onReveal={() => scrollRef.current?.scrollTo({ y: 0 })} />
         <FormPhotos control={control} attachments={attachments} />
@@ -142,6 +142,7 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
         />
       </PageFooter>
       <FormToolbar />
+      {dateField.sheet}
       {session.discardDialog}
     </Page>
   );

@@ -1,13 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { bindField } from '@/features/recipes/editor/bindField';
 import { t } from '@/i18n';
 import { MAX_MODIFICATION_LENGTH, MAX_NAME_LENGTH } from '@/lib/limits';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
 import { layout } from '@/ui/layout';
+import { FieldError, NumberField } from '@/ui/TextField';
 import { useColors } from '@/ui/useColors';
 
 import { AddedIngredientType } from './AddedIngredientType';
@@ -58,6 +61,10 @@ export function ExtraChangeRow({ kind, onRemove, ...fieldsProps }: ExtraChangeRo
 }
 
 function IngredientFields({ control, index }: FieldsProps): ReactNode {
+  // The weight field is too narrow for its message, which goes below the row.
+  const { errorMessage: gramsError, ...gramsProps } = bindField(
+    useController({ control, name: `extraChanges.${index}.grams` }),
+  );
   return (
     <>
       <View style={styles.fields}>
@@ -70,15 +77,16 @@ function IngredientFields({ control, index }: FieldsProps): ReactNode {
           maxLength={MAX_NAME_LENGTH}
           style={styles.wideField}
         />
-        <FormTextField
-          control={control}
-          name={`extraChanges.${index}.grams`}
+        <NumberField
+          {...gramsProps}
+          isInvalid={gramsError !== undefined}
           label={t('bakes.editor.change.ingredient.weight')}
           isLabelHidden
           unit={t('bakes.editor.gramsUnit')}
           style={layout.grow}
         />
       </View>
+      <FieldError message={gramsError} />
       <AddedIngredientType control={control} index={index} />
     </>
   );

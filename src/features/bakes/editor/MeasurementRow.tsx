@@ -56,5 +56,12 @@ export function MeasurementRow(props: MeasurementRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingLeft: spacing.gap, paddingRight: 10, paddingVertical: 6 },
   line: { ...layout.wrappingRow, gap: spacing.xs, justifyContent: 'flex-end' },
-  label: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    // Takes nearly all the free width of a line that it shares with the field.
+    flexGrow: 1000,
+    flexShrink: 1,
+    flexBasis: 130,
+  },
 });

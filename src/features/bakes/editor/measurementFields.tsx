@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { readMinutes, readOvenTemp, type FieldResult } from '@/features/forms/fieldReaders';
 import { t } from '@/i18n';
@@ -17,7 +17,7 @@ import { readActualGrams } from './bakeSchema';
 import { MeasurementRow } from './MeasurementRow';
 
 const NUMBER_FIELD_WIDTH = 104;
-const DURATION_FIELD_WIDTH = 160;
+const DURATION_FIELD_WIDTH = 168;
 const NO_BREAK_SPACE = '\u00a0';
 
 interface FieldProps {
@@ -25,10 +25,10 @@ interface FieldProps {
   isPastSnapshot: boolean;
 }
 
-/** Widens a field with the system text size, so that its digits still fit. */
-function useScaledWidth(width: number): { width: number; maxWidth: '100%' } {
+/** Widens a field with the system text size, and fills a line that it has to itself. */
+function useFieldSize(width: number): ViewStyle {
   const fontScale = Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
-  return { width: width * Math.max(fontScale, 1), maxWidth: '100%' };
+  return { width: width * Math.max(fontScale, 1), maxWidth: '100%', flexGrow: 1 };
 }
 
 /** Returns "Recipe says 350 g", after `zeroText` for a value of 0, or null when nothing changed. */
@@ -71,7 +71,7 @@ export function WeightField(
         onChangeText={field.onChange}
         isEmphasized={changeText !== null}
         isInvalid={fieldState.invalid}
-        style={useScaledWidth(NUMBER_FIELD_WIDTH)}
+        style={useFieldSize(NUMBER_FIELD_WIDTH)}
       />
     </MeasurementRow>
   );
@@ -109,7 +109,7 @@ export function OvenField(props: FieldProps & { snapshot: RecipeSnapshot }): Rea
         onChangeText={field.onChange}
         isEmphasized={changeText !== null}
         isInvalid={fieldState.invalid}
-        style={useScaledWidth(NUMBER_FIELD_WIDTH)}
+        style={useFieldSize(NUMBER_FIELD_WIDTH)}
       />
     </MeasurementRow>
   );
@@ -137,7 +137,7 @@ export function StageField(props: FieldProps & { stage: Stage; index: number }):
         value={field.value}
         onChange={field.onChange}
         isEmphasized={changeText !== null}
-        style={useScaledWidth(DURATION_FIELD_WIDTH)}
+        style={useFieldSize(DURATION_FIELD_WIDTH)}
       />
     </MeasurementRow>
   );

@@ -46,9 +46,7 @@ export function LogList({ filter, savedBakeId, emptyView }: LogListProps): React
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [recipeId, minRating, savedBakeId]);
 
-  const topEntries = query.data?.slice(0, VISIBLE_ROW_COUNT) ?? [];
-  const isSavedBakeOffscreen =
-    savedBakeId !== undefined && !topEntries.some((entry) => entry.bake.id === savedBakeId);
+  const lastVisibleDay = query.data?.[VISIBLE_ROW_COUNT - 1]?.bake.bakedAt;
 
   return (
     <PagedList
@@ -56,7 +54,11 @@ export function LogList({ filter, savedBakeId, emptyView }: LogListProps): React
       query={query}
       emptyView={emptyView}
       keyExtractor={(entry) => entry.bake.id}
-      ListHeaderComponent={isSavedBakeOffscreen ? <BackdatedBake bakeId={savedBakeId} /> : null}
+      ListHeaderComponent={
+        savedBakeId && lastVisibleDay ? (
+          <BackdatedBake bakeId={savedBakeId} lastVisibleDay={lastVisibleDay} />
+        ) : null
+      }
       renderItem={({ item: { bake, isBest, isFirstOfMonth } }) => (
         <LogRow
           bake={bake}
@@ -69,9 +71,9 @@ export function LogList({ filter, savedBakeId, emptyView }: LogListProps): React
 }
 
 /** Repeats a backdated bake at the top, since its own row can be any number of pages down. */
-function BackdatedBake({ bakeId }: { bakeId: string }): ReactNode {
-  const bake = useBake(bakeId).data;
-  return bake ? <JustLoggedRow bake={bake} /> : null;
+function BackdatedBake(props: { bakeId: string; lastVisibleDay: string }): ReactNode {
+  const bake = useBake(props.bakeId).data;
+  return bake && bake.bakedAt < props.lastVisibleDay ? <JustLoggedRow bake={bake} /> : null;
 }
 
 function JustLoggedRow({ bake }: { bake: Bake }): ReactNode {

@@ -17,7 +17,8 @@ import { PastDayCalendar } from './PastDayCalendar';
 /** The title, the chips and a month of six weeks. */
 const SHEET_HEIGHT = 570;
 
-export function DateField({ control }: { control: BakeFormControl }): ReactNode {
+/** Returns the chip apart from its sheet, so that the layout can move the chip while it is open. */
+export function useDateField(control: BakeFormControl): { chip: ReactNode; sheet: ReactNode } {
   const insets = useSafeAreaInsets();
   const { formatDay, formatFullDay } = useFormatter();
   const { field } = useController({ control, name: 'bakedAt' });
@@ -36,32 +37,31 @@ export function DateField({ control }: { control: BakeFormControl }): ReactNode 
     field.onChange(day);
   }
 
-  return (
-    <>
-      <Chip
-        icon={CalendarIcon}
-        label={recentDays.find((day) => day.value === field.value)?.label ?? formatDay(field.value)}
-        accessibilityLabel={t('bakes.editor.date.label', { day: formatFullDay(field.value) })}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet
-          title={t('bakes.editor.date.title')}
-          isList
-          listHeight={SHEET_HEIGHT + insets.bottom}
-          onClose={() => setIsOpen(false)}
-        >
-          <PageControls>
-            <ChipGroup
-              accessibilityLabel={t('bakes.editor.date.title')}
-              choices={recentDays}
-              value={field.value}
-              onChange={selectDay}
-            />
-          </PageControls>
-          <PastDayCalendar day={field.value} now={now.toDate()} onChange={selectDay} />
-        </Sheet>
-      )}
-    </>
+  const chip = (
+    <Chip
+      icon={CalendarIcon}
+      label={recentDays.find((day) => day.value === field.value)?.label ?? formatDay(field.value)}
+      accessibilityLabel={t('bakes.editor.date.label', { day: formatFullDay(field.value) })}
+      onPress={() => setIsOpen(true)}
+    />
   );
+  const sheet = isOpen && (
+    <Sheet
+      title={t('bakes.editor.date.title')}
+      isList
+      listHeight={SHEET_HEIGHT + insets.bottom}
+      onClose={() => setIsOpen(false)}
+    >
+      <PageControls>
+        <ChipGroup
+          accessibilityLabel={t('bakes.editor.date.title')}
+          choices={recentDays}
+          value={field.value}
+          onChange={selectDay}
+        />
+      </PageControls>
+      <PastDayCalendar day={field.value} now={now.toDate()} onChange={selectDay} />
+    </Sheet>
+  );
+  return { chip, sheet };
 }
