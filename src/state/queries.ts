@@ -19,7 +19,7 @@ import { useDatabase } from './appContext';
 import { showNotice } from './notice';
 
 /** The first element of a query key. A write reloads the mounted queries of its scope. */
-export type QueryScope = 'journal' | 'timers' | 'advisor' | 'backup' | 'photoFiles' | 'editor';
+export type QueryScope = 'journal' | 'advisor' | 'backup' | 'photoFiles' | 'editor';
 export type ScopedQueryKey = [scope: QueryScope, ...parts: unknown[]];
 
 interface DatabaseQueryOptions {

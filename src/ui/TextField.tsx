@@ -53,7 +53,7 @@ export function TextField({
 
   function getBorderColor(): string {
     if (isInvalid) return colors.error;
-    if (isFocused) return colors.primary;
+    if (isFocused) return colors.onSurface;
     return isEmphasized && !isDark ? colors.outline : colors.fieldOutline;
   }
 

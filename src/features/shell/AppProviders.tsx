@@ -25,7 +25,12 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const startup = useQuery(
-    { queryKey: ['startup'], queryFn: () => startApp(services), structuralSharing: false },
+    {
+      queryKey: ['startup'],
+      queryFn: () => startApp(services),
+      structuralSharing: false,
+      staleTime: 'static',
+    },
     queryClient,
   );
   const isReady = useAppFonts() && !startup.isPending;
