@@ -77,7 +77,7 @@ test('a recipe with 8 ingredients and 6 stages takes at most 25 taps', async ({ 
   await expect(findText(page, 'Hydration 72.0%')).toBeVisible();
   await expect(findText(page, 'Total 1085 g')).toBeVisible();
   const tapCount = await page.evaluate(() => window.tapCount);
-  console.log(tapCount);
+  expect(tapCount).toBeGreaterThan(0);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });
 

@@ -11,10 +11,9 @@ import { SectionHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
 import { FieldError, NumberField, TextField } from '@/ui/TextField';
 
-import { listCategoryChoices } from '../categoryChoices';
 import { bindField, bindNarrowField, bindNextKey } from './bindField';
+import { CategoryField } from './CategoryField';
 import type { RecipeForm } from './formValues';
-import { LabeledChipGroup } from './LabeledChipGroup';
 
 interface OverviewFieldsProps {
   form: RecipeForm;
@@ -42,23 +41,18 @@ export function OverviewFields({ form, focusesName }: OverviewFieldsProps): Reac
         autoCapitalize="words"
         inputStyle={styles.name}
       />
-      <LabeledChipGroup
-        label={t('recipes.editor.category')}
-        choices={listCategoryChoices()}
-        value={category.value}
-        onChange={category.onChange}
-      />
-      <View style={layout.tightStack}>
-        <View style={styles.row}>
-          <TextField
-            {...bindField(yieldText)}
-            {...bindNextKey(() => form.setFocus('ovenTemp'))}
-            label={t('recipes.editor.yield')}
-            placeholder={t(`recipes.editor.yieldPlaceholder.${category.value}`)}
-            maxLength={MAX_NAME_LENGTH}
-            style={styles.yield}
-          />
-          <View style={styles.oven}>
+      <CategoryField value={category.value} onChange={category.onChange} />
+      <View style={styles.row}>
+        <TextField
+          {...bindField(yieldText)}
+          {...bindNextKey(() => form.setFocus('ovenTemp'))}
+          label={t('recipes.editor.yield')}
+          placeholder={t(`recipes.editor.yieldPlaceholder.${category.value}`)}
+          maxLength={MAX_NAME_LENGTH}
+          style={styles.yield}
+        />
+        <View style={[layout.tightStack, styles.oven]}>
+          <View style={styles.ovenControls}>
             <NumberField
               {...bindNarrowField(ovenTemp)}
               {...bindNextKey(() => form.setFocus('ingredients.0.name'))}
@@ -72,8 +66,8 @@ export function OverviewFields({ form, focusesName }: OverviewFieldsProps): Reac
               onChange={tempUnit.onChange}
             />
           </View>
+          <FieldError message={ovenTemp.fieldState.error?.message} />
         </View>
-        <FieldError message={ovenTemp.fieldState.error?.message} />
       </View>
     </>
   );
@@ -99,11 +93,6 @@ const styles = StyleSheet.create({
   name: { fontFamily: textStyles.cardTitle.fontFamily, fontSize: textStyles.cardTitle.fontSize },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   yield: { flexGrow: 1, flexBasis: 130 },
-  oven: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    flexGrow: 1,
-    flexBasis: 196,
-    gap: spacing.sm,
-  },
+  oven: { flexGrow: 1, flexBasis: 196 },
+  ovenControls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
 });
