@@ -5,7 +5,6 @@ import { Circle, G, Polygon, Polyline } from 'react-native-svg';
 import type { RatingHistory } from '@/db/statistics';
 import type { RatingPoint } from '@/lib/statistics';
 import { useFormatter } from '@/state/appContext';
-import { borderWidths } from '@/theme';
 import { layout } from '@/ui/layout';
 import { useColors } from '@/ui/useColors';
 
@@ -14,7 +13,7 @@ import { describeRatingChart } from './statisticsText';
 
 const RATING_TICKS = [1, 2, 3, 4, 5];
 const HORIZONTAL_INSET = 8;
-const LINE_WIDTH = 3;
+const LINE_WIDTH = 2.5;
 const AREA_OPACITY = 0.12;
 const MAX_LARGE_DOT_COUNT = 12;
 
@@ -71,10 +70,8 @@ function RatingLine({ points, plot }: { points: RatingPoint[]; plot: Plot }): Re
           key={x}
           cx={x}
           cy={y}
-          r={points.length > MAX_LARGE_DOT_COUNT ? 4 : 6}
+          r={points.length > MAX_LARGE_DOT_COUNT ? 3 : 5}
           fill={colors.primary}
-          stroke={colors.surface}
-          strokeWidth={borderWidths.thick}
         />
       ))}
     </G>

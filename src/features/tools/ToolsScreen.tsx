@@ -104,7 +104,9 @@ function ToolTile({
         <Icon source={tool.icon} color={tool.iconColor} size={22} />
       </View>
       <View style={!isGrid && layout.grow}>
-        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
         <AppText variant="small" color="onSurfaceVariant">
           {description}
         </AppText>
