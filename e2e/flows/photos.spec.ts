@@ -86,10 +86,13 @@ test('a camera photo is saved with the bake and shown after a reload', async ({ 
 test('a swipe moves the viewer to the next photo', async ({ page }) => {
   await openApp(page, `/bakes/${buildSampleId(2, 1)}/photos?journal=sample&server=fake`);
   await expect(page.getByAltText('Photo 1 of 2')).toBeVisible();
-  await page.mouse.move(340, 400);
-  await page.mouse.down();
-  await page.mouse.move(40, 400, { steps: 20 });
-  await page.mouse.up();
 
-  await expect(findText(page, '2 of 2')).toBeVisible();
+  // The carousel ignores gestures until it has measured itself, which shows no sign.
+  await expect(async () => {
+    await page.mouse.move(340, 400);
+    await page.mouse.down();
+    await page.mouse.move(40, 400, { steps: 20 });
+    await page.mouse.up();
+    await expect(findText(page, '2 of 2')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
 });

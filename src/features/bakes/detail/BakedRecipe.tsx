@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FormulaTotals } from '@/features/recipes/FormulaTotals';
 import { t } from '@/i18n';
@@ -7,11 +6,9 @@ import { resolveBakedRecipe, type BakeSetup } from '@/lib/bake';
 import { computeBakerPercentages } from '@/lib/formula';
 import type { Ingredient } from '@/lib/recipe';
 import { useFormatter } from '@/state/appContext';
-import { AppText } from '@/ui/AppText';
 import { RowCard } from '@/ui/Card';
 import { SectionHeader } from '@/ui/Headers';
-import { layout } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { ValueRow } from '@/ui/ValueRow';
 
 import { formatStageMinutes } from '../stageText';
 
@@ -55,22 +52,3 @@ function BakedIngredients({ ingredients }: { ingredients: Ingredient[] }): React
     </RowCard>
   );
 }
-
-function ValueRow(props: { name: string; value: string; percent?: string }): ReactNode {
-  const { name, value, percent } = props;
-  return (
-    <Row accessibilityLabel={[name, value, percent].filter(Boolean).join(', ')}>
-      <AppText style={layout.grow}>{name}</AppText>
-      <AppText variant="number">{value}</AppText>
-      {percent !== undefined && (
-        <AppText variant="number" color="primary" align="right" style={styles.percent}>
-          {percent}
-        </AppText>
-      )}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  percent: { minWidth: 60 },
-});

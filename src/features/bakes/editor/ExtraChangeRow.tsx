@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { bindField } from '@/features/recipes/editor/bindField';
+import { bindField } from '@/features/forms/bindField';
 import { t } from '@/i18n';
 import { MAX_MODIFICATION_LENGTH, MAX_NAME_LENGTH } from '@/lib/limits';
 import { spacing } from '@/theme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { bindField } from '@/features/recipes/editor/bindField';
+import { bindField } from '@/features/forms/bindField';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
 import type { BakeFormControl } from './bakeFormValues';

@@ -50,8 +50,9 @@ export function WeightField(
   const { control, isPastSnapshot, ingredient, index } = props;
   const { decimalSeparator, formatGrams, formatNumber } = useFormatter();
   const { field, fieldState } = useController({ control, name: `weights.${index}` });
+  const { ref, value, onChange } = field;
   const changeText = describeChange(
-    readActualGrams(field.value, decimalSeparator),
+    readActualGrams(value, decimalSeparator),
     { value: ingredient.grams, text: formatGrams(ingredient.grams), isPastSnapshot },
     t('bakes.leftOut'),
   );
@@ -60,15 +61,15 @@ export function WeightField(
       name={ingredient.name}
       changeText={changeText}
       errorMessage={fieldState.error?.message}
-      onReset={() => field.onChange(formatNumber(ingredient.grams))}
+      onReset={() => onChange(formatNumber(ingredient.grams))}
     >
       <NumberField
-        ref={field.ref}
+        ref={ref}
         label={t('bakes.editor.gramsLabel', { name: ingredient.name })}
         isLabelHidden
         unit={t('bakes.editor.gramsUnit')}
-        value={field.value}
-        onChangeText={field.onChange}
+        value={value}
+        onChangeText={onChange}
         isEmphasized={changeText !== null}
         isInvalid={fieldState.invalid}
         style={useFieldSize(NUMBER_FIELD_WIDTH)}
@@ -82,12 +83,13 @@ export function OvenField(props: FieldProps & { snapshot: RecipeSnapshot }): Rea
   const { ovenTemp, tempUnit } = props.snapshot;
   const { decimalSeparator, formatNumber, formatTemperature } = useFormatter();
   const { field, fieldState } = useController({ control, name: 'ovenTemp' });
+  const { ref, value, onChange } = field;
   const recipeText = ovenTemp === null ? '' : formatNumber(ovenTemp);
   // A blank field means the recipe's temperature, which the placeholder shows.
   const changeText =
-    ovenTemp === null || field.value.trim() === ''
+    ovenTemp === null || value.trim() === ''
       ? null
-      : describeChange(readOvenTemp(field.value, tempUnit, decimalSeparator), {
+      : describeChange(readOvenTemp(value, tempUnit, decimalSeparator), {
           value: ovenTemp,
           text: formatTemperature(ovenTemp, tempUnit),
           isPastSnapshot,
@@ -97,16 +99,16 @@ export function OvenField(props: FieldProps & { snapshot: RecipeSnapshot }): Rea
       name={t('bakes.oven')}
       changeText={changeText}
       errorMessage={fieldState.error?.message}
-      onReset={() => field.onChange(recipeText)}
+      onReset={() => onChange(recipeText)}
     >
       <NumberField
-        ref={field.ref}
+        ref={ref}
         label={t('bakes.editor.ovenLabel')}
         isLabelHidden
         unit={`°${tempUnit}`}
         placeholder={recipeText}
-        value={field.value}
-        onChangeText={field.onChange}
+        value={value}
+        onChangeText={onChange}
         isEmphasized={changeText !== null}
         isInvalid={fieldState.invalid}
         style={useFieldSize(NUMBER_FIELD_WIDTH)}
@@ -119,8 +121,9 @@ export function StageField(props: FieldProps & { stage: Stage; index: number }):
   const { control, isPastSnapshot, stage, index } = props;
   const { decimalSeparator, formatDuration } = useFormatter();
   const { field, fieldState } = useController({ control, name: `durations.${index}` });
+  const { ref, value, onChange } = field;
   const changeText = describeChange(
-    readMinutes(field.value, ACTUAL_MINUTES_RANGE, decimalSeparator),
+    readMinutes(value, ACTUAL_MINUTES_RANGE, decimalSeparator),
     { value: stage.minutes, text: formatDuration(stage.minutes), isPastSnapshot },
     t('bakes.skipped'),
   );
@@ -129,13 +132,13 @@ export function StageField(props: FieldProps & { stage: Stage; index: number }):
       name={stage.name}
       changeText={changeText}
       errorMessage={fieldState.error?.message}
-      onReset={() => field.onChange(toDurationText(stage.minutes))}
+      onReset={() => onChange(toDurationText(stage.minutes))}
     >
       <DurationField
-        ref={field.ref}
+        ref={ref}
         label={stage.name}
-        value={field.value}
-        onChange={field.onChange}
+        value={value}
+        onChange={onChange}
         isEmphasized={changeText !== null}
         style={useFieldSize(DURATION_FIELD_WIDTH)}
       />

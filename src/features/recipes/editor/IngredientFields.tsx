@@ -2,13 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { bindNarrowField, bindNextKey } from '@/features/forms/bindField';
 import { t } from '@/i18n';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
 import { spacing } from '@/theme';
 import { layout } from '@/ui/layout';
 import { FieldError, NumberField, TextField } from '@/ui/TextField';
 
-import { bindNarrowField, bindNextKey } from './bindField';
 import { IngredientTag } from './IngredientTag';
 import { BlankTag } from './RowTag';
 import type { FormRowProps } from './useFormRows';

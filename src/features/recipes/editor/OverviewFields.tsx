@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { bindField, bindNarrowField, bindNextKey } from '@/features/forms/bindField';
 import { t } from '@/i18n';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
 import { TEMP_UNITS } from '@/lib/temperature';
@@ -11,7 +12,6 @@ import { SectionHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
 import { FieldError, NumberField, TextField } from '@/ui/TextField';
 
-import { bindField, bindNarrowField, bindNextKey } from './bindField';
 import { CategoryField } from './CategoryField';
 import type { RecipeForm } from './formValues';
 

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { bindField, bindNextKey } from '@/features/forms/bindField';
 import { t } from '@/i18n';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
 import { sizes, spacing } from '@/theme';
@@ -17,7 +18,6 @@ import { layout } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 import { useColors } from '@/ui/useColors';
 
-import { bindField, bindNextKey } from './bindField';
 import { StageTag } from './StageTag';
 import type { FormRowProps } from './useFormRows';
 
