@@ -90,9 +90,16 @@ describe('with a backed-up photo', () => {
   async function reachBackupQuestion() {
     const device = await renderApp('/profile', { ...journal, isPro: true });
     await confirmDeletion();
-    expect(screen.getByText(/^1 photo is backed up on the server/)).toBeOnTheScreen();
+    await screen.findByText(/^1 photo is backed up on the server/);
     return device;
   }
+
+  test('a double tap cannot answer the second question', async () => {
+    await renderApp('/profile', { ...journal, isPro: true });
+    await confirmDeletion();
+    await advanceTime(300);
+    expect(screen.queryByRole('button', { name: 'Delete backups too' })).not.toBeOnTheScreen();
+  });
 
   test('cancelling the second question deletes nothing', async () => {
     const { database } = await reachBackupQuestion();

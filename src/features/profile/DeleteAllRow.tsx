@@ -13,6 +13,8 @@ import { ActionRow } from '@/ui/Row';
 
 import { reloadAllData } from './reloadAllData';
 
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
 export function DeleteAllRow(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -49,6 +51,15 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
     showNotice({ message: t(`profile.deleteAll.${isComplete ? 'done' : 'cleanupError'}`) });
   }
 
+  async function countBackedUpPhotos(): Promise<number> {
+    const { uploadedCount } = await readBackupProgress(database, null);
+    if (uploadedCount > 0) {
+      // The next question's buttons appear where a second tap on the first one would land.
+      await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
+    }
+    return uploadedCount;
+  }
+
   function showError(): void {
     showNotice({ message: t('profile.deleteAll.error') });
   }
@@ -59,16 +70,20 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
     onSettled: onClose,
   });
   const backupCheck = useMutation({
-    mutationFn: async () => (await readBackupProgress(database, null)).uploadedCount,
-    onSuccess: (photoCount) => {
-      if (photoCount === 0) deletion.mutate('keep');
-    },
+    mutationFn: countBackedUpPhotos,
     onError: showError,
   });
 
+  function confirmDeletion(): void {
+    backupCheck.mutate(undefined, {
+      onSuccess: (photoCount) => {
+        if (photoCount === 0) deletion.mutate('keep');
+      },
+    });
+  }
+
   const backedUpCount = backupCheck.data ?? 0;
   if (backedUpCount > 0) {
-    // The last button takes the position of "Delete everything", so a double tap keeps the backups.
     const choices = [
       { handling: 'delete', label: t('profile.deleteAll.deleteBackups'), variant: 'danger' },
       { handling: 'keep', label: t('profile.deleteAll.keepBackups'), variant: 'secondary' },
@@ -101,7 +116,7 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
           label: t('profile.deleteAll.confirm'),
           variant: 'danger',
           isBusy: backupCheck.isPending || deletion.isPending,
-          onPress: () => backupCheck.mutate(),
+          onPress: confirmDeletion,
         },
       ]}
       onCancel={onClose}
