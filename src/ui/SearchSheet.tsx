@@ -1,28 +1,37 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { PageControls } from './Page';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
-interface SearchSheetProps {
-  title: string;
+interface SearchContentProps {
   searchLabel: string;
-  searchText: string;
-  onSearch: (text: string) => void;
+  /** Returns the results for `searchText`, as a list that scrolls itself. */
+  children: (searchText: string) => ReactNode;
+}
+
+interface SearchSheetProps extends SearchContentProps {
+  title: string;
   onClose: () => void;
-  /** The results, as a list that scrolls itself. */
-  children: ReactNode;
 }
 
 /** A tall sheet with a search field fixed above its results. */
-export function SearchSheet(props: SearchSheetProps): ReactNode {
-  const { title, searchLabel, searchText, onSearch, onClose, children } = props;
+export function SearchSheet({ title, onClose, ...contentProps }: SearchSheetProps): ReactNode {
   return (
     <Sheet isList title={title} onClose={onClose}>
-      <PageControls>
-        <SearchField label={searchLabel} value={searchText} onChangeText={onSearch} />
-      </PageControls>
-      {children}
+      <SearchContent {...contentProps} />
     </Sheet>
+  );
+}
+
+function SearchContent({ searchLabel, children }: SearchContentProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  return (
+    <>
+      <PageControls>
+        <SearchField label={searchLabel} value={searchText} onChangeText={setSearchText} />
+      </PageControls>
+      {children(searchText)}
+    </>
   );
 }

@@ -36,6 +36,9 @@ interface SheetProps {
  * A bottom sheet, open for as long as it is mounted. It renders in a Portal and not in a native
  * modal, which iOS refuses to present while another is closing. The Portal drops context from
  * inside the screen (navigation hooks, a form provider), so pass such values as props.
+ *
+ * Keep a text field's state in a child of the Sheet. The Portal passes props on one commit late,
+ * so with state above it each keystroke is reverted and rewritten, which flickers and breaks IMEs.
  */
 export function Sheet({
   title,

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
 import { readRecipeChoicePage, type RecipeChoice } from '@/db/recipeChoices';
@@ -23,7 +23,15 @@ interface RecipePickerSheetProps {
 }
 
 export function RecipePickerSheet(props: RecipePickerSheetProps): ReactNode {
-  const [searchText, setSearchText] = useState('');
+  return (
+    <SearchSheet title={props.title} searchLabel={t('bakes.picker.search')} onClose={props.onClose}>
+      {(searchText) => <RecipeResults {...props} searchText={searchText} />}
+    </SearchSheet>
+  );
+}
+
+function RecipeResults(props: RecipePickerSheetProps & { searchText: string }): ReactNode {
+  const { searchText } = props;
   const query = usePagedQuery<RecipeChoice, RecipeChoice>(
     ['journal', 'recipeChoices', searchText],
     (database, cursor) => readRecipeChoicePage(database, searchText, cursor),
@@ -48,35 +56,27 @@ export function RecipePickerSheet(props: RecipePickerSheetProps): ReactNode {
   }
 
   return (
-    <SearchSheet
-      title={props.title}
-      searchLabel={t('bakes.picker.search')}
-      searchText={searchText}
-      onSearch={setSearchText}
-      onClose={props.onClose}
-    >
-      <PagedList
-        query={query}
-        keyExtractor={(recipe) => recipe.id}
-        renderItem={({ item }) => renderRow(item)}
-        ItemSeparatorComponent={RowDivider}
-        ListHeaderComponent={
-          isSearching ? null : (
-            <>
-              {renderRow(null)}
-              <RowDivider />
-            </>
-          )
-        }
-        emptyView={
-          <StatusView
-            icon={isSearching ? SearchX : BookOpen}
-            title={t(`bakes.picker.${emptyKind}Title`)}
-            message={t(`bakes.picker.${emptyKind}Message`)}
-          />
-        }
-      />
-    </SearchSheet>
+    <PagedList
+      query={query}
+      keyExtractor={(recipe) => recipe.id}
+      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={RowDivider}
+      ListHeaderComponent={
+        isSearching ? null : (
+          <>
+            {renderRow(null)}
+            <RowDivider />
+          </>
+        )
+      }
+      emptyView={
+        <StatusView
+          icon={isSearching ? SearchX : BookOpen}
+          title={t(`bakes.picker.${emptyKind}Title`)}
+          message={t(`bakes.picker.${emptyKind}Message`)}
+        />
+      }
+    />
   );
 }
 

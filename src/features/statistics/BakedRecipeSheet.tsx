@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { listBakedRecipes } from '@/db/statistics';
 import { t } from '@/i18n';
@@ -26,9 +26,20 @@ interface BakedRecipeSheetProps {
 
 /** Picks one of the recipes that have at least one bake. */
 export function BakedRecipeSheet(props: BakedRecipeSheetProps): ReactNode {
-  const { selectedId, onSelect, onClose } = props;
+  return (
+    <SearchSheet
+      title={t('statistics.rating.chooseRecipe')}
+      searchLabel={t('statistics.rating.searchRecipes')}
+      onClose={props.onClose}
+    >
+      {(searchText) => <BakedRecipeResults {...props} searchText={searchText} />}
+    </SearchSheet>
+  );
+}
+
+function BakedRecipeResults(props: BakedRecipeSheetProps & { searchText: string }): ReactNode {
+  const { searchText, selectedId, onSelect, onClose } = props;
   const formatter = useFormatter();
-  const [searchText, setSearchText] = useState('');
   const query = usePagedQuery<RecipeTotals, number>(
     ['journal', 'statistics', 'bakedRecipes', searchText],
     async (database, cursor) => {
@@ -39,41 +50,33 @@ export function BakedRecipeSheet(props: BakedRecipeSheetProps): ReactNode {
   );
 
   return (
-    <SearchSheet
-      title={t('statistics.rating.chooseRecipe')}
-      searchLabel={t('statistics.rating.searchRecipes')}
-      searchText={searchText}
-      onSearch={setSearchText}
-      onClose={onClose}
-    >
-      <PagedList
-        query={query}
-        keyExtractor={(recipe) => recipe.id}
-        emptyView={
-          <StatusView
-            icon={SearchX}
-            title={t('statistics.rating.noMatchTitle')}
-            message={t('statistics.rating.noMatchMessage')}
+    <PagedList
+      query={query}
+      keyExtractor={(recipe) => recipe.id}
+      emptyView={
+        <StatusView
+          icon={SearchX}
+          title={t('statistics.rating.noMatchTitle')}
+          message={t('statistics.rating.noMatchMessage')}
+        />
+      }
+      renderItem={({ item: recipe }) => (
+        <RowCard>
+          <ActionRow
+            title={recipe.name}
+            description={t('statistics.recipeTotals', {
+              bakes: formatBakeCount(recipe.bakeCount, formatter),
+              average: formatter.formatOneDecimal(recipe.averageRating),
+            })}
+            isChecked={recipe.id === selectedId}
+            trailing={recipe.id === selectedId ? <Icon source={Check} /> : null}
+            onPress={() => {
+              onClose();
+              onSelect(recipe.id);
+            }}
           />
-        }
-        renderItem={({ item: recipe }) => (
-          <RowCard>
-            <ActionRow
-              title={recipe.name}
-              description={t('statistics.recipeTotals', {
-                bakes: formatBakeCount(recipe.bakeCount, formatter),
-                average: formatter.formatOneDecimal(recipe.averageRating),
-              })}
-              isChecked={recipe.id === selectedId}
-              trailing={recipe.id === selectedId ? <Icon source={Check} /> : null}
-              onPress={() => {
-                onClose();
-                onSelect(recipe.id);
-              }}
-            />
-          </RowCard>
-        )}
-      />
-    </SearchSheet>
+        </RowCard>
+      )}
+    />
   );
 }

@@ -27,7 +27,15 @@ interface ScaleSheetProps {
   onClose: () => void;
 }
 
-export function ScaleSheet({ setup, factor, onChange, onClose }: ScaleSheetProps): ReactNode {
+export function ScaleSheet(props: ScaleSheetProps): ReactNode {
+  return (
+    <Sheet title={t('recipes.scale.title')} onClose={props.onClose}>
+      <ScaleForm {...props} />
+    </Sheet>
+  );
+}
+
+function ScaleForm({ setup, factor, onChange, onClose }: ScaleSheetProps): ReactNode {
   const formatter = useFormatter();
   const { formatNumber } = formatter;
   const [input, setInput] = useState<ScaleInput | null>(null);
@@ -70,7 +78,7 @@ export function ScaleSheet({ setup, factor, onChange, onClose }: ScaleSheetProps
   }
 
   return (
-    <Sheet title={t('recipes.scale.title')} onClose={onClose}>
+    <>
       <Card tone="muted" style={styles.preview}>
         <FormulaTotals ingredients={previewIngredients} unscaledIngredients={storedIngredients} />
       </Card>
@@ -99,7 +107,7 @@ export function ScaleSheet({ setup, factor, onChange, onClose }: ScaleSheetProps
       <AppText variant="small" color="onSurfaceVariant" align="center">
         {t('recipes.scale.hint')}
       </AppText>
-    </Sheet>
+    </>
   );
 }
 

@@ -19,63 +19,72 @@ interface IngredientFieldProps {
   onChange: (ingredient: IngredientDensity) => void;
 }
 
-export function IngredientField(props: IngredientFieldProps): ReactNode {
+export function IngredientField({ ingredient, onChange }: IngredientFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+
+  function selectIngredient(density: IngredientDensity): void {
+    setIsOpen(false);
+    onChange(density);
+  }
+
   return (
     <>
       <SelectField
         label={t('tools.converter.ingredient')}
-        value={props.ingredient.name}
+        value={ingredient.name}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <IngredientSheet {...props} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <SearchSheet
+          title={t('tools.converter.ingredient')}
+          searchLabel={t('tools.converter.searchIngredients')}
+          onClose={() => setIsOpen(false)}
+        >
+          {(searchText) => (
+            <IngredientResults
+              searchText={searchText}
+              ingredient={ingredient}
+              onChange={selectIngredient}
+            />
+          )}
+        </SearchSheet>
+      )}
     </>
   );
 }
 
-function IngredientSheet(props: IngredientFieldProps & { onClose: () => void }): ReactNode {
+function IngredientResults(props: IngredientFieldProps & { searchText: string }): ReactNode {
   const { formatGrams } = useFormatter();
-  const [searchText, setSearchText] = useState('');
-  const matches = searchReference(DENSITIES, searchText, (density) => ({
+  const matches = searchReference(DENSITIES, props.searchText, (density) => ({
     title: density.name,
     details: density.aliases,
   }));
 
+  if (matches.length === 0) {
+    return (
+      <StatusView
+        icon={SearchX}
+        title={t('tools.converter.noIngredient')}
+        message={t('tools.converter.noIngredientMessage')}
+      />
+    );
+  }
   return (
-    <SearchSheet
-      title={t('tools.converter.ingredient')}
-      searchLabel={t('tools.converter.searchIngredients')}
-      searchText={searchText}
-      onSearch={setSearchText}
-      onClose={props.onClose}
-    >
-      {matches.length === 0 ? (
-        <StatusView
-          icon={SearchX}
-          title={t('tools.converter.noIngredient')}
-          message={t('tools.converter.noIngredientMessage')}
-        />
-      ) : (
-        <PageBody>
-          <RowCard>
-            {matches.map((density) => (
-              <ActionRow
-                key={density.name}
-                title={density.name}
-                description={t('tools.converter.gramsPerCup', {
-                  grams: formatGrams(density.gramsPerCup),
-                })}
-                isChecked={density === props.ingredient}
-                trailing={density === props.ingredient ? <Icon source={Check} /> : null}
-                onPress={() => {
-                  props.onClose();
-                  props.onChange(density);
-                }}
-              />
-            ))}
-          </RowCard>
-        </PageBody>
-      )}
-    </SearchSheet>
+    <PageBody>
+      <RowCard>
+        {matches.map((density) => (
+          <ActionRow
+            key={density.name}
+            title={density.name}
+            description={t('tools.converter.gramsPerCup', {
+              grams: formatGrams(density.gramsPerCup),
+            })}
+            isChecked={density === props.ingredient}
+            trailing={density === props.ingredient ? <Icon source={Check} /> : null}
+            onPress={() => props.onChange(density)}
+          />
+        ))}
+      </RowCard>
+    </PageBody>
   );
 }
