@@ -32,6 +32,7 @@ export const lightColors = {
   viewer: '#000000',
   scrim: '#140C08',
   pressed: '#2A1A121F',
+  textSelection: '#B23F1940',
 };
 
 export type Colors = typeof lightColors;
@@ -64,6 +65,7 @@ export const darkColors: Colors = {
   navigation: '#33261E',
   scrim: '#000000',
   pressed: '#F8EEE224',
+  textSelection: '#FF94664D',
 };
 
 /** Illustrations stand in for photos, so they keep their colours in both themes. */

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -80,7 +81,10 @@ export function TextField({
           accessibilityLabel={label}
           accessibilityHint={errorMessage}
           placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
+          // Android fills the selection with this exact colour. iOS lightens it, and tints the cursor.
+          selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.primary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
           style={[
