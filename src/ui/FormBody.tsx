@@ -9,8 +9,11 @@ import {
 import { layout } from './layout';
 import { usePageContentStyle } from './Page';
 
-// The toolbar's height, plus room for the error message below the focused field.
-const FOCUSED_FIELD_CLEARANCE = 96;
+/** The height that FormToolbar takes above the keyboard, with the gap that it leaves on iOS 26. */
+export const FORM_TOOLBAR_CLEARANCE = 53;
+
+// Leaves room for a notice above the toolbar, and for the error message below the focused field.
+const FOCUSED_FIELD_CLEARANCE = FORM_TOOLBAR_CLEARANCE + 92;
 
 /** A PageBody that scrolls the focused field above the keyboard. */
 export function FormBody(

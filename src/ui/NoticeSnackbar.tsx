@@ -6,13 +6,23 @@ import { dismissNotice, useNoticeStore } from '@/state/notice';
 import { durations, radii, sizes, spacing, textStyles } from '@/theme';
 
 import { AppText } from './AppText';
+import { FORM_TOOLBAR_CLEARANCE } from './FormBody';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 // Clears the tab bar and a PageFooter.
 const BOTTOM_OFFSET = 84;
 
 export function NoticeSnackbar(): ReactNode {
   const { notice, sequenceNumber } = useNoticeStore();
+  const keyboardHeight = useKeyboardHeight();
   if (!notice) return null;
+
+  // The keyboard's height includes the bottom inset, which Snackbar adds as padding.
+  const wrapperStyle =
+    keyboardHeight > 0
+      ? { bottom: keyboardHeight + FORM_TOOLBAR_CLEARANCE, paddingBottom: 0 }
+      : { bottom: BOTTOM_OFFSET };
+
   return (
     // A new Portal for each notice puts it above a sheet that is already open.
     <Portal key={sequenceNumber}>
@@ -30,7 +40,7 @@ export function NoticeSnackbar(): ReactNode {
             contentStyle: styles.action,
           }
         }
-        wrapperStyle={styles.wrapper}
+        wrapperStyle={wrapperStyle}
         style={styles.snackbar}
       >
         <AppText color="onNavigationStrong">{notice.message}</AppText>
@@ -40,7 +50,6 @@ export function NoticeSnackbar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: spacing.screen, borderRadius: radii.control },
   action: { minHeight: sizes.touchTarget },
 });
