@@ -1,6 +1,7 @@
 import { buildBake, buildPhoto, buildRecipe } from '@dev/sample/builders';
 import { press, renderApp, restartApp } from '@test/renderApp';
 import { screen } from 'expo-router/testing-library';
+import { ScreenStackItem } from 'react-native-screens';
 
 const recipe = buildRecipe();
 const bake = buildBake(recipe, { photos: [buildPhoto(), buildPhoto(), buildPhoto()] });
@@ -34,4 +35,12 @@ test('a missing file is explained', async () => {
   await restartApp(device, VIEWER_URL);
 
   expect(screen.getByText('This photo isn’t on your phone')).toBeOnTheScreen();
+});
+
+test('a swipe across the photo does not go back', async () => {
+  await renderApp(`/bakes/${bake.id}`, journal);
+  await press('Open photo 2 of 3');
+
+  const viewerScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  expect(viewerScreen.props.fullScreenSwipeEnabled).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -22,15 +22,24 @@ import { usePhotoUri } from './usePhotoUri';
 import { ViewerFrame } from './ViewerFrame';
 import { ViewerMessage } from './ViewerMessage';
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with the carousel.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function PhotoViewerScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string; index?: string }>();
   const requestedIndex = Number(params.index);
   return (
-    <QueryPage query={useBake(params.id)} notFoundKind="bake">
-      {(bake) => (
-        <PhotoViewer bake={bake} initialIndex={bake.photos[requestedIndex] ? requestedIndex : 0} />
-      )}
-    </QueryPage>
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <QueryPage query={useBake(params.id)} notFoundKind="bake">
+        {(bake) => (
+          <PhotoViewer
+            bake={bake}
+            initialIndex={bake.photos[requestedIndex] ? requestedIndex : 0}
+          />
+        )}
+      </QueryPage>
+    </>
   );
 }
 
