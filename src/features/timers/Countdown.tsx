@@ -4,12 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { formatCountdown, getRemainingSeconds, MS_PER_SECOND, type Timer } from '@/lib/timer';
 import { useFormatter } from '@/state/appContext';
-import { fontFamilies, opacities, radii, type ColorName, type TextVariant } from '@/theme';
+import {
+  fontFamilies,
+  opacities,
+  radii,
+  textStyles,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { useColors } from '@/ui/useColors';
 
 import { describeStatus } from './timerText';
 import { useTickingValue } from './useTickingValue';
+
+/** The longest text that fits a 320 pt screen at the display size with large text, as 9:59:59. */
+const MAX_DISPLAY_LENGTH = 7;
+const LONG_DISPLAY_SCALE = 0.78;
 
 interface CountdownProps {
   timer: Timer;
@@ -20,6 +31,8 @@ interface CountdownProps {
 export function Countdown({ timer, variant, color }: CountdownProps): ReactNode {
   const remainingSeconds = useRemainingSeconds(timer);
   const isDone = timer.state === 'done';
+  const text = isDone ? t('timers.done') : formatCountdown(remainingSeconds);
+  const isLongDisplay = variant === 'display' && text.length > MAX_DISPLAY_LENGTH;
   return (
     <AppText
       role="timer"
@@ -27,9 +40,9 @@ export function Countdown({ timer, variant, color }: CountdownProps): ReactNode 
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={isDone && styles.doneText}
+      style={[isDone && styles.doneText, isLongDisplay && styles.longDisplay]}
     >
-      {isDone ? t('timers.done') : formatCountdown(remainingSeconds)}
+      {text}
     </AppText>
   );
 }
@@ -63,6 +76,7 @@ export function useStatusText(timer: Timer): string {
 
 const styles = StyleSheet.create({
   doneText: { fontFamily: fontFamilies.title },
+  longDisplay: { fontSize: textStyles.display.fontSize * LONG_DISPLAY_SCALE },
   bar: { height: 12, borderRadius: radii.pill, overflow: 'hidden' },
   track: { opacity: opacities.disabled },
 });
