@@ -36,12 +36,12 @@ export const MEASURE_SUFFIXES: Record<MeasureUnit, UnitSuffixes> = {
   ml: new Map(Object.entries({ ml: 1, cl: 10, dl: 100, l: 1000 })),
 };
 
-export function isWeightUnit(unit: MeasureUnit): boolean {
+export function isMassMeasure(unit: MeasureUnit): boolean {
   return WEIGHT_UNITS.some((weightUnit) => weightUnit === unit);
 }
 
 export function needsDensity(fromUnit: MeasureUnit, toUnit: MeasureUnit): boolean {
-  return isWeightUnit(fromUnit) !== isWeightUnit(toUnit);
+  return isMassMeasure(fromUnit) !== isMassMeasure(toUnit);
 }
 
 /** Converts between two units of weight, or between two units of volume. */
@@ -52,7 +52,7 @@ export function convertUnit({ amount, unit }: Measure, toUnit: MeasureUnit): num
 /** `gramsPerCup` applies only between a weight and a volume. */
 export function convertMeasure(measure: Measure, toUnit: MeasureUnit, gramsPerCup: number): number {
   if (!needsDensity(measure.unit, toUnit)) return convertUnit(measure, toUnit);
-  if (isWeightUnit(measure.unit)) {
+  if (isMassMeasure(measure.unit)) {
     return convertUnit({ amount: convertUnit(measure, 'g') / gramsPerCup, unit: 'cup' }, toUnit);
   }
   return convertUnit({ amount: convertUnit(measure, 'cup') * gramsPerCup, unit: 'g' }, toUnit);

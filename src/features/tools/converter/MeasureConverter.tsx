@@ -4,7 +4,7 @@ import { DEFAULT_DENSITY } from '@/data/densities';
 import { t } from '@/i18n';
 import { formatFraction } from '@/lib/kitchenMeasures';
 import {
-  isWeightUnit,
+  isMassMeasure,
   needsDensity,
   VOLUME_UNITS,
   WEIGHT_UNITS,
@@ -18,7 +18,7 @@ import { ConversionCard } from './ConversionCard';
 import { FractionChips } from './FractionChips';
 import { IngredientField } from './IngredientField';
 import { describeConversion, readAmount } from './measureText';
-import { UnitPair, type Units } from './UnitPair';
+import { UnitSelectors, type Units } from './UnitSelectors';
 
 function getUnitSymbol(unit: MeasureUnit): string {
   return t(`tools.converter.unit.${unit}`);
@@ -58,7 +58,7 @@ export function MeasureConverter(): ReactNode {
       <FractionChips
         onSelect={(fraction) => setAmountText(formatFraction(Math.floor(amount ?? 0) + fraction))}
       />
-      <UnitPair
+      <UnitSelectors
         choices={[...WEIGHT_UNITS, ...VOLUME_UNITS].map((value) => ({
           value,
           label: t(`tools.converter.unitName.${value}`),
@@ -70,7 +70,7 @@ export function MeasureConverter(): ReactNode {
       {needsDensity(units.from, units.to) && (
         <IngredientField ingredient={ingredient} onChange={setIngredient} />
       )}
-      {!(isWeightUnit(units.from) && isWeightUnit(units.to)) && (
+      {!(isMassMeasure(units.from) && isMassMeasure(units.to)) && (
         <AppText variant="small" color="onSurfaceVariant">
           {t('tools.converter.volumeNote')}
         </AppText>

@@ -15,7 +15,7 @@ import { NumberField } from '@/ui/TextField';
 
 import { ConversionCard } from './ConversionCard';
 import { describeTemperature, readDegrees, toggleSign } from './temperatureText';
-import { UnitPair, type Units } from './UnitPair';
+import { UnitSelectors, type Units } from './UnitSelectors';
 
 const COMMON_OVEN_SETTINGS: Record<TempUnit, number[]> = {
   C: [160, 180, 190, 200, 220, 230],
@@ -68,7 +68,7 @@ export function TemperatureConverter(): ReactNode {
           />
         }
       />
-      <UnitPair
+      <UnitSelectors
         choices={TEMP_UNITS.map((value) => ({
           value,
           label: t(`tools.converter.scaleName.${value}`),

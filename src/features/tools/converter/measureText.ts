@@ -6,7 +6,7 @@ import { formatFraction, splitIntoKitchenMeasures } from '@/lib/kitchenMeasures'
 import {
   convertMeasure,
   convertUnit,
-  isWeightUnit,
+  isMassMeasure,
   MAX_MEASURE_AMOUNT,
   MEASURE_SUFFIXES,
   needsDensity,
@@ -55,7 +55,7 @@ export function describeConversion(
       : measure,
     result: formatAmount(result, formatter),
     unit: getUnitText(result),
-    detail: isWeightUnit(toUnit)
+    detail: isMassMeasure(toUnit)
       ? describeOtherWeights(result, formatter)
       : describeKitchenMeasures(result),
   };

@@ -6,7 +6,7 @@ import { DEGREE_SUFFIXES, parseQuantity, type DecimalSeparator } from '@/lib/qua
 import { convertTemperature, type TempUnit } from '@/lib/temperature';
 
 import type { ConversionText } from './ConversionCard';
-import type { Units } from './UnitPair';
+import type { Units } from './UnitSelectors';
 
 const DEGREE_RANGES: Record<TempUnit, NumberRange> = {
   C: { min: -100, max: 1000 },

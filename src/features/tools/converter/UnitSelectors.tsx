@@ -18,7 +18,7 @@ export interface Units<Unit> {
 
 type Side = 'from' | 'to';
 
-interface UnitPairProps<Unit> {
+interface UnitSelectorsProps<Unit> {
   choices: Choice<Unit>[];
   units: Units<Unit>;
   /** Returns the text that fits a half-width field. */
@@ -26,7 +26,7 @@ interface UnitPairProps<Unit> {
   onChange: (units: Units<Unit>) => void;
 }
 
-export function UnitPair<Unit>(props: UnitPairProps<Unit>): ReactNode {
+export function UnitSelectors<Unit>(props: UnitSelectorsProps<Unit>): ReactNode {
   const { choices, units, getShortName, onChange } = props;
   const [openSide, setOpenSide] = useState<Side | null>(null);
 
