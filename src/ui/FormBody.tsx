@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { createContext, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAwareScrollView,
   KeyboardToolbar,
@@ -15,18 +15,23 @@ export const FORM_TOOLBAR_CLEARANCE = 53;
 // Leaves room for a notice above the toolbar, and for the error message below the focused field.
 const FOCUSED_FIELD_CLEARANCE = FORM_TOOLBAR_CLEARANCE + 92;
 
-/** A PageBody that scrolls the focused field above the keyboard. */
+/** True inside a FormBody. A Sheet's Portal resets it. */
+export const HasFormToolbarContext = createContext(false);
+
+/** A PageBody that scrolls the focused field above the keyboard. Render a FormToolbar with it. */
 export function FormBody(
   props: KeyboardAwareScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> },
 ): ReactNode {
   const contentStyle = usePageContentStyle();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, layout.stack]}
-      {...props}
-    />
+    <HasFormToolbarContext value>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, layout.stack]}
+        {...props}
+      />
+    </HasFormToolbarContext>
   );
 }
 

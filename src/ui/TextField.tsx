@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -13,6 +13,7 @@ import { useTheme } from 'react-native-paper';
 import { borderWidths, DEFAULT_MAX_FONT_SCALE, radii, sizes, spacing, textStyles } from '@/theme';
 
 import { AppText } from './AppText';
+import { HasFormToolbarContext } from './FormBody';
 import { layout } from './layout';
 import { useColors } from './useColors';
 
@@ -112,11 +113,15 @@ export function TextField({
 
 export function NumberField({
   unit,
+  returnKeyType,
   ...fieldProps
 }: TextFieldProps & { unit?: string }): ReactNode {
+  // iOS shows a decimal pad's returnKeyType in a bar of its own, which would stack on FormToolbar.
+  const isReturnKeyOmitted = use(HasFormToolbarContext) && Platform.OS === 'ios';
   return (
     <TextField
       inputMode="decimal"
+      returnKeyType={isReturnKeyOmitted ? undefined : returnKeyType}
       selectTextOnFocus
       inputStyle={styles.numberInput}
       trailing={
