@@ -15,6 +15,8 @@ export interface Batch {
 export interface WeightPair {
   baselineGrams: number;
   targetGrams: number;
+  /** Set when the baker typed the weight on exactly one side. */
+  modifiedSide: 'baseline' | 'target' | null;
 }
 
 /** Returns the batch change that explains most of `matchedWeights`, or null. */
@@ -53,16 +55,25 @@ export function classifyWeights(
   return isLostInRounding ? 'unchanged' : 'changed';
 }
 
-function hasMovedWithBatch({ baselineGrams, targetGrams }: WeightPair, batch: Batch): boolean {
+function hasMovedWithBatch(weights: WeightPair, batch: Batch): boolean {
+  const { baselineGrams, targetGrams, modifiedSide } = weights;
   if (baselineGrams === targetGrams) return false;
   const expectedGrams = baselineGrams * batch.factor;
   const deviation = Math.abs(targetGrams - expectedGrams);
   const largerGrams = Math.max(targetGrams, expectedGrams);
-  // Either bake, or both, may have been scaled from the recipe and rounded.
+  const factorTolerance = largerGrams * batch.factorError;
+  const targetTolerance = getRoundingError(targetGrams);
+  const baselineTolerance = getRoundingError(baselineGrams) * batch.factor;
+
+  // The common case: the larger batch was scaled up from the smaller one and rounded.
+  const largerBatchTolerance = batch.factor > 1 ? targetTolerance : baselineTolerance;
+  if (deviation <= largerBatchTolerance + factorTolerance) return true;
+
+  // Both may have been scaled and rounded, which cannot explain a weight typed in the other.
   const tolerance =
-    getRoundingError(targetGrams) +
-    getRoundingError(baselineGrams) * batch.factor +
-    largerGrams * batch.factorError;
+    (modifiedSide === 'baseline' ? 0 : targetTolerance) +
+    (modifiedSide === 'target' ? 0 : baselineTolerance) +
+    factorTolerance;
   return deviation <= tolerance && deviation < largerGrams * MAX_RELATIVE_ROUNDING;
 }
 

@@ -1,5 +1,6 @@
 import { buildBake, buildIngredient, buildRecipe, buildStage } from '@dev/sample/builders';
 
+import { scaleSetup } from '../bake';
 import { compareBakes, listChanges, selectLargestChanges, toBakeValues } from '.';
 
 const recipe = buildRecipe();
@@ -82,6 +83,15 @@ describe('ingredients', () => {
     expect(listStatuses(comparison)).toEqual(['added', 'unchanged']);
   });
 
+  test('a flour flag corrected between two bakes applies to both', () => {
+    const rye = buildIngredient('Rye', 100);
+    const comparison = compareRecipes(
+      { ingredients: [...recipe.ingredients, rye] },
+      { ingredients: [...recipe.ingredients, { ...rye, isFlour: true }] },
+    );
+    expect(comparison.hydration).toEqual({ baseline: 58.3, target: 58.3, isChanged: false });
+  });
+
   test('a row on one side only is added or removed', () => {
     const comparison = compareFields({}, { grams: { Salt: 0, Walnuts: 80 } });
     expect(listChanges(comparison)).toMatchObject([
@@ -143,8 +153,21 @@ describe('batch size', () => {
     expect(listChanges(comparison)).toMatchObject([{ kind: 'batch' }]);
   });
 
+  test('0.74 g doubled and rounded to 1 g is scaled', () => {
+    expect(listStatuses(compareWeights([12.25, 0.74], [25, 1]))).toEqual(['scaled', 'scaled']);
+  });
+
   test('tripled yeast in a doubled batch is a change', () => {
     const comparison = compareWeights([500, 350, 1], [1000, 700, 3]);
+    expect(listStatuses(comparison)).toEqual(['scaled', 'scaled', 'changed']);
+  });
+
+  test('1 g typed over a scaled weight is a change, not rounding', () => {
+    const doubledRecipe = { ...recipe, ...scaleSetup(buildBake(recipe), 2).snapshot };
+    const comparison = compare(
+      buildBake(recipe),
+      buildBake(doubledRecipe, { grams: { Salt: 21 } }),
+    );
     expect(listStatuses(comparison)).toEqual(['scaled', 'scaled', 'changed']);
   });
 
@@ -192,6 +215,12 @@ describe('stages', () => {
     expect(listChanges(compareFields({}, { minutes: { Proof: 0 } }))).toMatchObject([
       { status: 'changed', values: { target: 0 } },
     ]);
+  });
+
+  test('a stage that was skipped and then removed from the recipe is no change', () => {
+    const skippingBake = buildBake(recipe, { minutes: { Proof: 0 } });
+    const laterBake = buildBake({ ...recipe, stages: recipe.stages.slice(1) });
+    expect(listChanges(compare(skippingBake, laterBake))).toEqual([]);
   });
 
   test('a stage added to the recipe is added', () => {

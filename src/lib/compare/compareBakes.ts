@@ -1,32 +1,30 @@
 import { listModificationTexts, resolveBakedRecipe, type BakeSetup } from '../bake';
-import { computeBakerPercentages, computeHydration } from '../formula';
 import { roundTo } from '../numbers';
-import type { Ingredient } from '../recipe';
 import { normalizeSearchText } from '../search';
 import { convertTemperature } from '../temperature';
-import { classifyWeights, detectBatch, type WeightPair } from './batch';
-import { isChange } from './changes';
-import { getNamingRow, matchRows, type RowPair } from './matchRows';
-import type {
-  BakeComparison,
-  BakeValues,
-  IngredientRow,
-  ModificationRow,
-  OvenRow,
-  RowStatus,
-  Sides,
-  StageRow,
-} from './types';
+import { compareIngredients } from './compareIngredients';
+import { getNamingRow, matchRows } from './matchRows';
+import { classifySides, mapSides } from './sides';
+import type { BakeComparison, BakeValues, ModificationRow, OvenRow, StageRow } from './types';
 
 /** A setup that was not baked, such as a recipe, has no rating. */
 export function toBakeValues(bake: BakeSetup & { rating?: number }): BakeValues {
   const { ovenTemp, tempUnit, ingredients, stages } = resolveBakedRecipe(bake);
-  const modificationTexts = listModificationTexts(bake.modifications);
-  return { rating: bake.rating ?? 0, ovenTemp, tempUnit, ingredients, stages, modificationTexts };
+  return {
+    rating: bake.rating ?? 0,
+    ovenTemp,
+    tempUnit,
+    ingredients,
+    stages,
+    modificationTexts: listModificationTexts(bake.modifications),
+    modifiedIngredientIds: bake.modifications
+      .filter((modification) => modification.kind === 'weight')
+      .map((modification) => modification.ingredientId),
+  };
 }
 
 export function compareBakes(baseline: BakeValues, target: BakeValues): BakeComparison {
-  const { batchFactor, ingredientRows } = compareIngredients(baseline, target);
+  const { batchFactor, ingredientRows, hydration } = compareIngredients(baseline, target);
   return {
     batchFactor,
     ratingDelta: target.rating - baseline.rating,
@@ -36,59 +34,8 @@ export function compareBakes(baseline: BakeValues, target: BakeValues): BakeComp
       ...compareStages(baseline, target),
       ...compareModifications(baseline, target),
     ],
-    hydration: compareHydration(baseline, target, ingredientRows),
+    hydration,
   };
-}
-
-function classifySides<Value>({ baseline, target }: Sides<Value>): RowStatus {
-  if (baseline === null) return 'added';
-  if (target === null) return 'removed';
-  return baseline === target ? 'unchanged' : 'changed';
-}
-
-function mapSides<Row, Value>(
-  pair: Sides<Row>,
-  getValue: (row: Row) => Value | null,
-): Sides<Value> {
-  return {
-    baseline: pair.baseline === null ? null : getValue(pair.baseline),
-    target: pair.target === null ? null : getValue(pair.target),
-  };
-}
-
-type IngredientWithPercentage = Ingredient & { percentage: number | null };
-
-function addPercentages(ingredients: Ingredient[]): IngredientWithPercentage[] {
-  const percentages = computeBakerPercentages(ingredients);
-  return ingredients.map((row, index) => ({ ...row, percentage: percentages?.[index] ?? null }));
-}
-
-function toWeightPair({ baseline, target }: RowPair<Ingredient>): WeightPair | null {
-  return baseline && target && { baselineGrams: baseline.grams, targetGrams: target.grams };
-}
-
-function compareIngredients(
-  baseline: BakeValues,
-  target: BakeValues,
-): { batchFactor: number; ingredientRows: IngredientRow[] } {
-  const pairs = matchRows(addPercentages(baseline.ingredients), addPercentages(target.ingredients));
-  const matchedWeights = pairs.map(toWeightPair).filter((weights) => weights !== null);
-  const batch = detectBatch(baseline.ingredients, target.ingredients, matchedWeights);
-
-  const ingredientRows = pairs.map((pair, index): IngredientRow => {
-    const weights = toWeightPair(pair);
-    const { name, isFlour, role } = getNamingRow(pair);
-    return {
-      kind: 'ingredient',
-      key: `ingredient-${index}`,
-      name,
-      status: weights ? classifyWeights(weights, batch) : classifySides(pair),
-      values: mapSides(pair, (row) => row.grams),
-      percentages: mapSides(pair, (row) => row.percentage),
-      affectsHydration: isFlour || role === 'water',
-    };
-  });
-  return { batchFactor: batch?.factor ?? 1, ingredientRows };
 }
 
 function compareOvens(baseline: BakeValues, target: BakeValues): OvenRow[] {
@@ -101,7 +48,11 @@ function compareOvens(baseline: BakeValues, target: BakeValues): OvenRow[] {
 }
 
 function compareStages(baseline: BakeValues, target: BakeValues): StageRow[] {
-  return matchRows(baseline.stages, target.stages).map((pair, index) => {
+  // A stage that one bake skipped and the other lacks was in neither.
+  const pairs = matchRows(baseline.stages, target.stages).filter(
+    (pair) => (pair.baseline && pair.target) || getNamingRow(pair).minutes > 0,
+  );
+  return pairs.map((pair, index) => {
     const values = mapSides(pair, (stage) => stage.minutes);
     return {
       kind: 'stage',
@@ -130,16 +81,4 @@ function compareModifications(baseline: BakeValues, target: BakeValues): Modific
       target: targetTexts.has(key) ? key : null,
     }),
   }));
-}
-
-function compareHydration(
-  baseline: BakeValues,
-  target: BakeValues,
-  ingredientRows: IngredientRow[],
-): BakeComparison['hydration'] {
-  const values = mapSides({ baseline, target }, (bake) => computeHydration(bake.ingredients));
-  if (values.baseline === null && values.target === null) return null;
-  // Rounding a scaled batch, or marking a row as water later, is no change in the dough.
-  const hasChangedRow = ingredientRows.some((row) => row.affectsHydration && isChange(row));
-  return { ...values, isChanged: hasChangedRow && values.baseline !== values.target };
 }
