@@ -740,7 +740,9 @@ components:
           type: boolean
         email:
           type: string
-          description: Empty when no purchase named an address.
+          readOnly: true
+          description: Empty when no purchase named an address, or when it restores
+            another account.
         customerId:
           type: string
           format: uuid

@@ -1,4 +1,5 @@
 import pytest
+from django.core.management import call_command
 
 from crumbnote.accounts.models import Account
 from crumbnote.accounts.receipts import StoreUnavailableError
@@ -130,3 +131,29 @@ def test_purchases_are_limited_per_client(anonymous_client, advance_time):
     statuses = [post_purchase(anonymous_client, "p1").status_code for _ in range(61)]
 
     assert statuses == [200] * 60 + [429]
+
+
+def test_address_of_another_account_is_not_reported(anonymous_client, account):
+    response = post_purchase(anonymous_client, "p2", email=account.email)
+
+    assert get_entitlement(response)["email"] == ""
+
+
+def test_address_is_reported_after_its_owner_is_deleted(anonymous_client, client, account):
+    post_purchase(anonymous_client, "p2", email=account.email)
+
+    client.delete("/account")
+
+    assert get_entitlement(post_purchase(anonymous_client, "p2"))["email"] == account.email
+
+
+@pytest.mark.parametrize(("command", "is_pro"), [("revoke_pro", False), ("grant_pro", True)])
+def test_command_changes_the_payment_of_a_deleted_account(
+    anonymous_client, client, account, command, is_pro
+):
+    set_pro(account, is_pro=not is_pro)
+    client.delete("/account")
+
+    call_command(command, account.payment_id)
+
+    assert get_entitlement(post_purchase(anonymous_client, account.payment_id))["isPro"] is is_pro

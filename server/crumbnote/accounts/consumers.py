@@ -29,6 +29,12 @@ def parse_access_token(text: str) -> str | None:
             return None
 
 
+def load_entitlement(account_id: UUID) -> dict[str, Any] | None:
+    """Return the serialized entitlement, or None if the account was deleted."""
+    account = Account.objects.filter(pk=account_id).first()
+    return None if account is None else EntitlementSerializer(account).data
+
+
 class EntitlementConsumer(AsyncWebsocketConsumer):
     """Sends an account's entitlement after authentication and after every change.
 
@@ -76,11 +82,10 @@ class EntitlementConsumer(AsyncWebsocketConsumer):
         await self.send_entitlement()
 
     async def send_entitlement(self) -> None:
-        account = await database_sync_to_async(Account.objects.filter(pk=self.account_id).first)()
-        if account is None:
+        entitlement = await database_sync_to_async(load_entitlement)(self.account_id)
+        if entitlement is None:
             await self.close(CloseCode.ACCOUNT_DELETED)
             return
-        entitlement = EntitlementSerializer(account).data
         await self.send(json.dumps({"type": "entitlement", "entitlement": entitlement}))
 
     async def disconnect(self, code: int) -> None:

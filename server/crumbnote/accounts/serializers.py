@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from crumbnote.accounts.authentication import issue_tokens
 from crumbnote.accounts.models import Account
-from crumbnote.accounts.services import normalize_email
+from crumbnote.accounts.services import get_restore_address, normalize_email
 from crumbnote.core.serializers import PlainSerializer
 
 
@@ -31,12 +31,17 @@ class TokenRefreshSerializer(PlainSerializer):
 
 class EntitlementSerializer(PlainSerializer):
     isPro = serializers.BooleanField(source="is_pro")
-    email = serializers.CharField(help_text="Empty when no purchase named an address.")
+    email = serializers.SerializerMethodField(
+        help_text="Empty when no purchase named an address, or when it restores another account."
+    )
     customerId = serializers.UUIDField(source="id")
     paymentId = serializers.CharField(
         source="payment_id", help_text="Empty when an operator granted Pro without a payment."
     )
     activatedAt = serializers.DateTimeField(source="activated_at")
+
+    def get_email(self, account: Account) -> str:
+        return get_restore_address(account)
 
 
 class TokensSerializer(PlainSerializer):

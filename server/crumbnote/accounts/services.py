@@ -15,6 +15,12 @@ def find_address_owner(email: str) -> Account | None:
     return Account.objects.filter(email=email).order_by("email_set_at").first()
 
 
+def get_restore_address(account: Account) -> str:
+    """Return the account's address if a restore code for it opens `account`, and "" otherwise."""
+    is_owner = bool(account.email) and find_address_owner(account.email) == account
+    return account.email if is_owner else ""
+
+
 def lock_account(account: Account) -> None:
     """Reload `account` and lock its row until the current transaction ends."""
     try:
@@ -69,6 +75,12 @@ def set_pro(account: Account, *, is_pro: bool) -> None:
         account.is_pro = False
     account.save()
     publish_account_change(account.id)
+
+
+def update_detached_purchase(payment_id: str, *, is_revoked: bool) -> bool:
+    """Update the purchase of a deleted account. Return False if `payment_id` names no such row."""
+    purchases = Purchase.objects.filter(payment_id=payment_id, account=None)
+    return purchases.update(is_revoked=is_revoked) > 0
 
 
 @transaction.atomic

@@ -4,7 +4,12 @@ from uuid import UUID
 from django.core.management import BaseCommand, CommandError, CommandParser
 
 from crumbnote.accounts.models import Account
-from crumbnote.accounts.services import find_address_owner, normalize_email, set_pro
+from crumbnote.accounts.services import (
+    find_address_owner,
+    normalize_email,
+    set_pro,
+    update_detached_purchase,
+)
 
 
 def find_account(identifier: str) -> Account | None:
@@ -32,6 +37,10 @@ class SetProCommand(BaseCommand):
         return account
 
     def handle(self, *args: Any, **options: Any) -> None:
-        account = self.get_account(options["identifier"].strip(), options)
+        identifier = options["identifier"].strip()
+        if update_detached_purchase(identifier, is_revoked=not self.is_pro):
+            self.stdout.write(f"Payment {identifier} (no account): is_revoked={not self.is_pro}")
+            return
+        account = self.get_account(identifier, options)
         set_pro(account, is_pro=self.is_pro)
         self.stdout.write(f"Account {account.id} <{account.email}>: is_pro={account.is_pro}")
