@@ -93,6 +93,17 @@ test('Profile from free to a deleted account', async ({ page }) => {
   await captureScreen(page, 'pro-status-no-account');
 });
 
+test('deleting an account that holds the only copy of a photo', async ({ page }) => {
+  await openApp(page, '/profile?server=fake&pro=on');
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(page, /^Import journal/);
+  await (await fileChooser).setFiles('test/fixtures/export-v1.json');
+  await press(page, 'Import');
+  await press(page, /^Delete server account/);
+  await findText(page, /only in your backup/).waitFor();
+  await captureScreen(page, 'pro-delete-account-photo-loss');
+});
+
 test('Profile with an unregistered purchase', async ({ page }) => {
   await openApp(page, '/upgrade?next=/profile&server=fake&account=unreachable');
   await buyPro(page, EMAIL);

@@ -40,3 +40,10 @@ export async function readBackupProgress(
 export async function hasQuotaFailure(executor: SqlExecutor): Promise<boolean> {
   return (await executor.query(`SELECT 1 WHERE ${HAS_QUOTA_FAILURE}`)).length > 0;
 }
+
+export async function listUploadedPhotoUris(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.query<{ localUri: string }>(
+    `SELECT local_uri AS localUri FROM photos WHERE upload_state = 'uploaded'`,
+  );
+  return rows.map((row) => row.localUri);
+}

@@ -1,5 +1,6 @@
 import { buildBake, buildPhoto, buildRecipe } from '@dev/sample/builders';
-import { flushUpdates, press, renderApp, restartApp } from '@test/renderApp';
+import { buildUploadedPhoto, createBackupDevice } from '@test/backup';
+import { flushUpdates, launchApp, press, renderApp, restartApp } from '@test/renderApp';
 import { act, screen } from 'expo-router/testing-library';
 
 import { findBake } from '@/db/bakes';
@@ -66,4 +67,33 @@ test('a deletion on another phone reaches this one', async () => {
   act(() => listener.onSessionEnd('account_deleted'));
   await flushUpdates();
   expect(screen.queryByText(ROW_TITLE)).not.toBeOnTheScreen();
+});
+
+describe('backed-up photos', () => {
+  async function createDeviceWithMissingFiles(missingCount: number) {
+    const photos = [buildUploadedPhoto(), buildUploadedPhoto(), buildUploadedPhoto()];
+    const device = await createBackupDevice(photos);
+    photos.slice(0, missingCount).forEach(({ localUri }) => device.phoneFiles.delete(localUri));
+    return device;
+  }
+
+  test('the question counts those that have no file on this phone', async () => {
+    await launchApp(await createDeviceWithMissingFiles(2), '/profile');
+    await press(/^Delete server account/);
+    expect(screen.getByText(/2 photos are only in your backup/)).toBeOnTheScreen();
+  });
+
+  test('the question has no warning when every file is on this phone', async () => {
+    await launchApp(await createDeviceWithMissingFiles(0), '/profile');
+    await press(/^Delete server account/);
+    expect(screen.getByText(/^Your e-mail address and backed-up photos/)).toBeOnTheScreen();
+  });
+
+  test('the question still warns when the files cannot be checked', async () => {
+    const device = await createDeviceWithMissingFiles(0);
+    await launchApp(device, '/profile');
+    jest.spyOn(device.services.photoStorage, 'resolveUri').mockRejectedValue(new Error('EIO'));
+    await press(/^Delete server account/);
+    expect(screen.getByText(/Any photo that is only in your backup/)).toBeOnTheScreen();
+  });
 });

@@ -7,9 +7,9 @@ import { useHasServerSession } from '@/state/entitlement';
 import { showNotice } from '@/state/notice';
 import { useExclusiveMutation } from '@/state/useExclusiveMutation';
 import { RowCard } from '@/ui/Card';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ActionRow } from '@/ui/Row';
 
+import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { describeRequestError } from './requestErrors';
 import { useEndSession } from './useEndSession';
 
@@ -44,17 +44,9 @@ export function DeleteAccountRow(): ReactNode {
         />
       </RowCard>
       {isConfirming && (
-        <ConfirmDialog
-          title={t('pro.deleteAccount.title')}
-          message={t('pro.deleteAccount.message')}
-          actions={[
-            {
-              label: t('pro.deleteAccount.confirm'),
-              variant: 'danger',
-              isBusy: deletion.isPending,
-              onPress: deletion.start,
-            },
-          ]}
+        <DeleteAccountDialog
+          isDeleting={deletion.isPending}
+          onConfirm={deletion.start}
           onCancel={() => setIsConfirming(false)}
         />
       )}

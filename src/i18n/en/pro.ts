@@ -141,7 +141,12 @@ export const pro = {
     description: 'Removes your e-mail address and photo backup',
     title: 'Delete your server account?',
     message:
-      'Your e-mail address and backed-up photos are erased for good. The advisor, backup and restoring by e-mail stop. Your journal stays on this phone, and your purchase stays with your store account.',
+      'Your e-mail address and backed-up photos are erased for good. The advisor, backup and restoring by e-mail stop. Your recipes and bakes stay on this phone, and your purchase stays with your store account.',
+    photoLoss_one:
+      '{{total}} photo is only in your backup and will be lost. To keep it, view it in its bake first.',
+    photoLoss_other:
+      '{{total}} photos are only in your backup and will be lost. To keep them, view each one in its bake first.',
+    uncountedPhotoLoss: 'Any photo that is only in your backup will be lost.',
     confirm: 'Delete account',
     deleted: 'Your server account is deleted.',
     failed: 'Your account wasn’t deleted. {{reason}}',
