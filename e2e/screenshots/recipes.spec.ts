@@ -32,6 +32,9 @@ test('empty list, new recipe and draft', async ({ page }) => {
   await openApp(page, EMPTY_URL);
   await findText(page, '“Focaccia” isn’t saved yet.').waitFor();
   await captureScreen(page, 'recipes-draft');
+  await press(page, 'Discard draft');
+  await captureScreen(page, 'recipes-draft-discard');
+  await press(page, 'Cancel');
   await press(page, 'Continue');
   await captureScreen(page, 'recipes-editor-draft');
   await press(page, 'Close');

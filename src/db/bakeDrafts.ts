@@ -1,7 +1,7 @@
 import type { SqlExecutor } from './database';
+import { EDITED_BAKE_PREFIX } from './drafts';
 
 const NEW_BAKE_PREFIX = 'bake:new:';
-const EDITED_BAKE_PREFIX = 'bake:edit:';
 
 /** Each recipe has its own draft, so that logging one recipe never restores another's input. */
 export function buildNewBakeDraftKey(recipeId: string | undefined): string {
@@ -28,6 +28,18 @@ export async function findNewestBakeDraft(
     [NEW_BAKE_PREFIX.length + 1, `${NEW_BAKE_PREFIX}%`],
   );
   return summary ?? null;
+}
+
+export async function listDraftPhotoUris(
+  executor: SqlExecutor,
+  draftKey: string,
+): Promise<string[]> {
+  const rows = await executor.query<{ localUri: string }>(
+    `SELECT value ->> 'localUri' AS localUri FROM drafts, json_each(form_values, '$.photos')
+     WHERE draft_key = ?`,
+    [draftKey],
+  );
+  return rows.map((row) => row.localUri);
 }
 
 export async function deleteDraftsOfDeletedBakes(executor: SqlExecutor): Promise<void> {

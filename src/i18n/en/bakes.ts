@@ -20,7 +20,6 @@ export const bakes = {
     justLogged: 'Just logged · {{month}}',
     draft: 'Your bake of {{name}} isn’t saved yet.',
     unnamedDraft: 'You have a bake that isn’t saved yet.',
-    continueDraft: 'Continue',
   },
   picker: {
     search: 'Search recipes',

@@ -47,6 +47,13 @@ export const common = {
     draftRestored: 'Picked up where you left off.',
     startOver: 'Start over',
     fixErrors: 'Check the marked fields.',
+    alreadyOpen: 'Save or close the recipe or bake you’re editing first.',
+  },
+  draft: {
+    continue: 'Continue',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage: '{{description}} Discarding it can’t be undone.',
   },
   error: {
     save: 'That couldn’t be saved. Nothing was lost. Check that your phone has free space, then try again.',

@@ -15,7 +15,6 @@ export const recipes = {
     noResultAction: 'Show all recipes',
     draft: 'You have an unfinished recipe.',
     namedDraft: '“{{name}}” isn’t saved yet.',
-    continueDraft: 'Continue',
   },
   editor: {
     newTitle: 'New recipe',

@@ -1,10 +1,12 @@
-import { buildBake, buildRecipe } from '@dev/sample/builders';
+import { buildBake, buildPhoto, buildRecipe } from '@dev/sample/builders';
 import { rateBake, readStoredBake } from '@test/bakeEditor';
+import { buildJournal } from '@test/journalFile';
 import { enterText, press, renderApp, restartApp } from '@test/renderApp';
 import { screen } from 'expo-router/testing-library';
 
 import { buildNewBakeDraftKey } from '@/db/bakeDrafts';
 import { saveDraft } from '@/db/drafts';
+import { importJournal } from '@/db/journalImport';
 import { deleteRecipe } from '@/db/recipes';
 
 const recipe = buildRecipe();
@@ -116,4 +118,35 @@ test('choosing a recipe is unsaved input that survives the app being killed', as
   await restartApp(device, '/bakes/new');
 
   expect(screen.getByLabelText('Water, grams')).toHaveDisplayValue('350');
+});
+
+test('the Log discards a draft and its photo file without opening the editor', async () => {
+  const device = await killAppWhileWriting();
+  await press('Discard draft');
+  await press('Discard');
+
+  expect(screen.queryByText(DRAFT_OFFER)).not.toBeOnTheScreen();
+  expect(device.services.photoStorage.files.size).toBe(0);
+});
+
+test('the Log keeps a draft when discarding is cancelled', async () => {
+  await killAppWhileWriting();
+  await press('Discard draft');
+  await press('Cancel');
+
+  expect(screen.getByText(DRAFT_OFFER)).toBeOnTheScreen();
+});
+
+test('an edit draft does not revert a later import of its bake', async () => {
+  const bake = buildBake(recipe);
+  const device = await renderApp(`/bakes/${bake.id}/edit`, { recipes: [recipe], bakes: [bake] });
+  await enterText('Notes', 'Better toasted');
+  const changes = { notes: 'Imported', photos: [buildPhoto()] };
+  const importedBake = { ...bake, ...changes, updatedAt: '2027-06-01T00:00:00.000Z' };
+  await importJournal(device.database, buildJournal({ bakes: [importedBake] }));
+
+  await restartApp(device, `/bakes/${bake.id}/edit`);
+  await press('Save bake');
+
+  expect(await readStoredBake(device)).toMatchObject(changes);
 });

@@ -4,6 +4,7 @@ import { createTestDevice } from '@test/testDevice';
 import { screen } from 'expo-router/testing-library';
 
 import { saveDraft } from '@/db/drafts';
+import { saveRecipe } from '@/db/recipes';
 
 import { buildDraftKey } from './recipeDraft';
 
@@ -63,4 +64,26 @@ test('a draft in an unknown shape is ignored', async () => {
   await launchApp(device, '/recipes/new');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+test('the list discards a draft without opening the editor', async () => {
+  const device = await renderApp('/recipes/new');
+  await enterText('Name', 'Focaccia');
+  await restartApp(device);
+
+  await press('Discard draft');
+  await press('Discard');
+
+  expect(screen.queryByText(/isn’t saved yet/)).not.toBeOnTheScreen();
+});
+
+test('an edit draft is ignored after its recipe has changed', async () => {
+  const device = await renderApp(editUrl, { recipes: [recipe] });
+  await enterText('Name', 'Renamed');
+  const updatedAt = '2027-06-01T00:00:00.000Z';
+  await saveRecipe(device.database, { ...recipe, name: 'Newer Loaf', updatedAt });
+
+  await restartApp(device, editUrl);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Newer Loaf');
 });

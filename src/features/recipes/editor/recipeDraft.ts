@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/db/database';
-import { findDraft } from '@/db/drafts';
+import { findDraft, RECIPE_PREFIX } from '@/db/drafts';
 
 import { isBlankForm, recipeValuesSchema, type RecipeValues } from './formValues';
 
 /** A null `recipeId` stands for the new recipe. */
 export function buildDraftKey(recipeId: string | null): string {
-  return `recipe:${recipeId ?? 'new'}`;
+  return RECIPE_PREFIX + (recipeId ?? 'new');
 }
 
 /** Returns null when the draft is absent, blank, or not in the form's current shape. */

@@ -1,12 +1,11 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 
+import { deleteDraft } from '@/db/drafts';
+import { UnsavedDraftBanner } from '@/features/forms/UnsavedDraftBanner';
 import { t } from '@/i18n';
 import { useDatabaseQuery } from '@/state/queries';
-import { Banner } from '@/ui/Banner';
-import { PageControls } from '@/ui/Page';
 
-import { findRecipeDraft } from '../editor/recipeDraft';
+import { buildDraftKey, findRecipeDraft } from '../editor/recipeDraft';
 
 /** Offers the new recipe that was being written when the app last closed. */
 export function NewRecipeDraftBanner({ onContinue }: { onContinue: () => void }): ReactNode {
@@ -17,13 +16,10 @@ export function NewRecipeDraftBanner({ onContinue }: { onContinue: () => void })
 
   const name = draft.name.trim();
   return (
-    <PageControls>
-      <Banner
-        tone="warning"
-        icon={PencilLine}
-        message={name ? t('recipes.list.namedDraft', { name }) : t('recipes.list.draft')}
-        action={{ label: t('recipes.list.continueDraft'), onPress: onContinue }}
-      />
-    </PageControls>
+    <UnsavedDraftBanner
+      message={name ? t('recipes.list.namedDraft', { name }) : t('recipes.list.draft')}
+      onContinue={onContinue}
+      discardDraft={(database) => deleteDraft(database, buildDraftKey(null))}
+    />
   );
 }
