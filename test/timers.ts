@@ -1,9 +1,7 @@
-import { act } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
-
 import { MS_PER_MINUTE } from '@/lib/timer';
 
-import { advanceTime, flushUpdates, press } from './renderApp';
+import { changeAppState } from './appState';
+import { advanceTime, press } from './renderApp';
 import type { TestDevice } from './testDevice';
 
 /** Long enough that the next tap is not the second half of a double tap. */
@@ -22,14 +20,7 @@ export async function startQuickTimer(minutes: number) {
 /** Passes `minutes` with JavaScript suspended, then returns the app to the foreground. */
 export async function leaveAppFor(device: TestDevice, minutes: number) {
   device.services.clock.advance(minutes * MS_PER_MINUTE);
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const listeners = calls
-    .filter(
-      ([event], index) => event === 'change' && !results[index].value.remove.mock.calls.length,
-    )
-    .map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener('active')));
-  await flushUpdates();
+  await changeAppState('active');
 }
 
 export function listNotifications(device: TestDevice) {

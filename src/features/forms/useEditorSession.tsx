@@ -12,6 +12,8 @@ import { useDatabaseMutation } from '@/state/queries';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { playSuccessHaptic } from '@/ui/haptics';
 
+import { useIsOnlyEditor } from './singleEditor';
+
 interface EditorSessionOptions<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   draftKey: string;
@@ -38,11 +40,14 @@ export function useEditorSession<Values extends FieldValues, Output>(
   const { form, draftKey } = options;
   const database = useDatabase();
   const navigation = useNavigation();
+  // A second editor closes with no question, and does not touch its draft.
+  const isOnlyEditor = useIsOnlyEditor();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   // A ref, because a second tap and the navigation after a save both come before the next render.
   const phaseRef = useRef<'editing' | 'saving' | 'closed'>('editing');
 
   useEffect(() => {
+    if (!isOnlyEditor) return undefined;
     // One write at a time, with the newest values, so that Save never waits behind a backlog.
     let isWriting = false;
     let isStale = false;
@@ -64,19 +69,19 @@ export function useEditorSession<Values extends FieldValues, Output>(
       isStale = false;
       unsubscribe();
     };
-  }, [database, draftKey, form]);
+  }, [database, draftKey, form, isOnlyEditor]);
 
   const hasUnsavedInput = form.formState.isDirty || options.isDraftRestored;
 
   // Input that was typed and then reverted has left a draft, which is not worth offering again.
   useEffect(() => {
-    if (hasUnsavedInput) return undefined;
+    if (hasUnsavedInput || !isOnlyEditor) return undefined;
     return navigation.addListener('beforeRemove', () => {
       deleteDraft(database, draftKey).catch(() => undefined);
     });
-  }, [database, draftKey, hasUnsavedInput, navigation]);
+  }, [database, draftKey, hasUnsavedInput, isOnlyEditor, navigation]);
 
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
+  usePreventRemove(hasUnsavedInput && isOnlyEditor, ({ data }) => {
     if (phaseRef.current === 'closed') navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });

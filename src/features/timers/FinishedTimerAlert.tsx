@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useIsEditorOpen } from '@/features/forms/singleEditor';
 import { t } from '@/i18n';
 import type { Timer } from '@/lib/timer';
 import { useFormatter } from '@/state/appContext';
@@ -30,6 +31,7 @@ export function FinishedTimerAlert({
   const [firstTimer] = timers;
   const formatter = useFormatter();
   const nextStep = useNextStep(firstTimer, actions);
+  const isEditorOpen = useIsEditorOpen();
   const openTimers = useOpenTimers();
   const isTimersTabVisible = usePathname() === '/timers';
   const hasSeveralTimers = timers.length > 1;
@@ -54,7 +56,7 @@ export function FinishedTimerAlert({
     if (hasSeveralTimers) {
       return { label: t('timers.finished.openTimers'), onPress: () => openTimers() };
     }
-    if (nextStep) return nextStep;
+    if (nextStep && !(nextStep.opensEditor && isEditorOpen)) return nextStep;
     return {
       label: t('timers.finished.dismiss'),
       onPress: () => actions.remove(timers, t('timers.dismissed', { label: firstTimer.label })),

@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/Touchable';
 import { useColors } from '@/ui/useColors';
 
 import { Countdown, useStatusText } from './Countdown';
-import { useTimers } from './useTimers';
+import { useTimersQuery } from './useTimersQuery';
 
 const APPEARANCES: Record<TimerState, { icon: IconSource; fill: ColorName; content: ColorName }> = {
   running: { icon: TimerIcon, fill: 'timerContainer', content: 'timer' },
@@ -25,7 +25,7 @@ const APPEARANCES: Record<TimerState, { icon: IconSource; fill: ColorName; conte
 
 /** Shows the soonest timer above the tab bar. */
 export function RunningTimerStrip(): ReactNode {
-  const [soonestTimer, ...otherTimers] = useTimers().data ?? [];
+  const [soonestTimer, ...otherTimers] = useTimersQuery().data ?? [];
   if (!soonestTimer) return null;
   return <StripButton timer={soonestTimer} otherCount={otherTimers.length} />;
 }

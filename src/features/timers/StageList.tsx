@@ -23,7 +23,7 @@ import { NotificationBanner } from './NotificationBanner';
 import { StageRow } from './StageRow';
 import { useNextStep } from './useNextStep';
 import { useTimerActions } from './useTimerActions';
-import { useTimers } from './useTimers';
+import { useTimersQuery } from './useTimersQuery';
 
 interface StageListProps {
   recipeId: string;
@@ -41,7 +41,7 @@ export function StageList({
   stages,
   logBakePath,
 }: StageListProps): ReactNode {
-  const timersQuery = useTimers();
+  const timersQuery = useTimersQuery();
   const actions = useTimerActions();
   const recipeTimers = selectRecipeTimers(timersQuery.data ?? [], recipeId);
   const furthestTimer = findFurthestTimer(recipeTimers);

@@ -10,11 +10,11 @@ import { FinishedTimerAlert } from './FinishedTimerAlert';
 import { useNotificationSync } from './useNotificationSync';
 import { useOpenTimers } from './useOpenTimers';
 import { useTimerActions } from './useTimerActions';
-import { reloadTimers, useTimers } from './useTimers';
+import { reloadTimers, useTimersQuery } from './useTimersQuery';
 
 /** Runs on every screen: reconciles notifications, opens a tapped one, and alerts in the app. */
 export function TimerMonitor(): ReactNode {
-  const { data: timers = [] } = useTimers();
+  const { data: timers = [] } = useTimersQuery();
   const actions = useTimerActions();
   const syncNotifications = useNotificationSync();
   // Also kept in memory, so that the alert closes when the acknowledgement cannot be stored.

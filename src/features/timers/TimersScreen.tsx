@@ -24,12 +24,12 @@ import { NotificationBanner } from './NotificationBanner';
 import { QuickTimers } from './QuickTimers';
 import { summarizeTimers } from './timerText';
 import { useTimerActions } from './useTimerActions';
-import { useTimers } from './useTimers';
+import { useTimersQuery } from './useTimersQuery';
 
 export function TimersScreen(): ReactNode {
   // Set by a tap on a notification.
   const { timerId } = useLocalSearchParams<{ timerId?: string }>();
-  const { data: timers, isError, refetch } = useTimers();
+  const { data: timers, isError, refetch } = useTimersQuery();
 
   function renderBody(): ReactNode {
     if (isError) return <LoadErrorView onRetry={refetch} />;

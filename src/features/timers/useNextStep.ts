@@ -10,18 +10,20 @@ import type { Action } from '@/ui/Banner';
 import type { IconSource } from '@/ui/Icon';
 
 import type { TimerActions } from './useTimerActions';
-import { useTimers } from './useTimers';
+import { useTimersQuery } from './useTimersQuery';
+
+interface NextStep extends Action {
+  icon: IconSource;
+  opensEditor: boolean;
+}
 
 /**
  * Returns what a done stage timer offers: its next stage, or logging the bake after the last one.
  * Null for any other timer, and when the baker has already started a later stage.
  */
-export function useNextStep(
-  timer: Timer | undefined,
-  actions: TimerActions,
-): (Action & { icon: IconSource }) | null {
+export function useNextStep(timer: Timer | undefined, actions: TimerActions): NextStep | null {
   const formatter = useFormatter();
-  const { data: timers = [] } = useTimers();
+  const { data: timers = [] } = useTimersQuery();
   if (timer?.state !== 'done' || !timer.position) return null;
 
   const { position } = timer;
@@ -32,6 +34,7 @@ export function useNextStep(
   if (!nextStage) {
     return {
       icon: NotebookPen,
+      opensEditor: true,
       label: t('timers.logBake'),
       onPress: () =>
         router.navigate(position.isRecipeDeleted ? '/bakes/new' : position.logBakePath),
@@ -39,6 +42,7 @@ export function useNextStep(
   }
   return {
     icon: Play,
+    opensEditor: false,
     label: t('timers.startNextStage', {
       name: nextStage.label,
       duration: formatter.formatDuration(nextStage.minutes),

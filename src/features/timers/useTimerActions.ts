@@ -18,7 +18,7 @@ import { showNotice } from '@/state/notice';
 import { playSelectionHaptic } from '@/ui/haptics';
 
 import { useNotificationSync } from './useNotificationSync';
-import { reloadTimers } from './useTimers';
+import { reloadTimers } from './useTimersQuery';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

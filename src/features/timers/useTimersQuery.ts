@@ -8,7 +8,7 @@ import { useDatabaseQuery, type ScopedQueryKey } from '@/state/queries';
 // In the journal scope, because logging a bake or deleting a recipe changes the result.
 const TIMERS_KEY: ScopedQueryKey = ['journal', 'timers'];
 
-export function useTimers(): UseQueryResult<Timer[]> {
+export function useTimersQuery(): UseQueryResult<Timer[]> {
   const { clock } = useServices();
   return useDatabaseQuery(TIMERS_KEY, (database) => listTimers(database, clock.getNow()));
 }
