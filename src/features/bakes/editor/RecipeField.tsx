@@ -9,7 +9,6 @@ import { t } from '@/i18n';
 import { createUnmodifiedSetup } from '@/lib/bake';
 import type { Formatter } from '@/lib/format';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
-import type { Recipe } from '@/lib/recipe';
 import { useDatabase, useFormatter } from '@/state/appContext';
 import { showNotice } from '@/state/notice';
 import { RowCard } from '@/ui/Card';
@@ -18,14 +17,9 @@ import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { ActionRow } from '@/ui/Row';
 
 import { RecipePickerSheet } from '../RecipePickerSheet';
-import {
-  createBlankSnapshot,
-  RECIPE_ORIGIN,
-  toMeasurements,
-  type BakeForm,
-  type BakeFormValues,
-} from './bakeFormValues';
+import { toMeasurements, type BakeForm, type BakeFormValues } from './bakeFormValues';
 import { FormTextField } from './FormTextField';
+import { linkRecipe } from './linkRecipe';
 
 /** Returns whether changing the recipe would replace values that cannot be looked up again. */
 function hasOwnMeasurements(values: BakeFormValues, formatter: Formatter): boolean {
@@ -33,25 +27,6 @@ function hasOwnMeasurements(values: BakeFormValues, formatter: Formatter): boole
   if (values.isPastSnapshot && snapshot.ingredients.length > 0) return true;
   const prefilled = toMeasurements(createUnmodifiedSetup(snapshot), formatter);
   return JSON.stringify({ weights, ovenTemp, durations }) !== JSON.stringify(prefilled);
-}
-
-function linkRecipe(
-  values: BakeFormValues,
-  recipe: Recipe | null,
-  formatter: Formatter,
-): BakeFormValues {
-  const { name, category, tempUnit } = values.snapshot;
-  const setup = createUnmodifiedSetup(
-    recipe ?? { ...createBlankSnapshot(tempUnit), name, category },
-  );
-  return {
-    ...values,
-    ...toMeasurements(setup, formatter),
-    snapshot: setup.snapshot,
-    recipeId: recipe?.id ?? null,
-    isPastSnapshot: false,
-    origin: RECIPE_ORIGIN,
-  };
 }
 
 /** Links the bake to a recipe, or takes a name and a category for a bake that has none. */

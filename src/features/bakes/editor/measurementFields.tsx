@@ -44,30 +44,35 @@ function describeChange(
   return value === 0 ? `${zeroText} · ${recipeText}` : recipeText;
 }
 
-export function WeightField(
-  props: FieldProps & { ingredient: Ingredient; index: number },
-): ReactNode {
-  const { control, isPastSnapshot, ingredient, index } = props;
-  const { decimalSeparator, formatGrams, formatNumber } = useFormatter();
-  const { field, fieldState } = useController({ control, name: `weights.${index}` });
+interface NumberRowProps {
+  control: BakeFormControl;
+  fieldName: `weights.${number}` | 'ovenTemp';
+  name: string;
+  label: string;
+  unit: string;
+  placeholder?: string;
+  /** The field text that Reset returns to. */
+  recipeText: string;
+  getChangeText: (text: string) => string | null;
+}
+
+function NumberRow(props: NumberRowProps): ReactNode {
+  const { field, fieldState } = useController({ control: props.control, name: props.fieldName });
   const { ref, value, onChange } = field;
-  const changeText = describeChange(
-    readActualGrams(value, decimalSeparator),
-    { value: ingredient.grams, text: formatGrams(ingredient.grams), isPastSnapshot },
-    t('bakes.leftOut'),
-  );
+  const changeText = props.getChangeText(value);
   return (
     <MeasurementRow
-      name={ingredient.name}
+      name={props.name}
       changeText={changeText}
       errorMessage={fieldState.error?.message}
-      onReset={() => onChange(formatNumber(ingredient.grams))}
+      onReset={() => onChange(props.recipeText)}
     >
       <NumberField
         ref={ref}
-        label={t('bakes.editor.gramsLabel', { name: ingredient.name })}
+        label={props.label}
         isLabelHidden
-        unit={t('bakes.editor.gramsUnit')}
+        unit={props.unit}
+        placeholder={props.placeholder}
         value={value}
         onChangeText={onChange}
         isEmphasized={changeText !== null}
@@ -78,42 +83,54 @@ export function WeightField(
   );
 }
 
+export function WeightField(
+  props: FieldProps & { ingredient: Ingredient; index: number },
+): ReactNode {
+  const { control, isPastSnapshot, ingredient, index } = props;
+  const { decimalSeparator, formatGrams, formatNumber } = useFormatter();
+  const recipe = { value: ingredient.grams, text: formatGrams(ingredient.grams), isPastSnapshot };
+  return (
+    <NumberRow
+      control={control}
+      fieldName={`weights.${index}`}
+      name={ingredient.name}
+      label={t('bakes.editor.gramsLabel', { name: ingredient.name })}
+      unit={t('bakes.editor.gramsUnit')}
+      recipeText={formatNumber(ingredient.grams)}
+      getChangeText={(text) =>
+        describeChange(readActualGrams(text, decimalSeparator), recipe, t('bakes.leftOut'))
+      }
+    />
+  );
+}
+
 export function OvenField(props: FieldProps & { snapshot: RecipeSnapshot }): ReactNode {
   const { control, isPastSnapshot } = props;
   const { ovenTemp, tempUnit } = props.snapshot;
   const { decimalSeparator, formatNumber, formatTemperature } = useFormatter();
-  const { field, fieldState } = useController({ control, name: 'ovenTemp' });
-  const { ref, value, onChange } = field;
   const recipeText = ovenTemp === null ? '' : formatNumber(ovenTemp);
-  // A blank field means the recipe's temperature, which the placeholder shows.
-  const changeText =
-    ovenTemp === null || value.trim() === ''
-      ? null
-      : describeChange(readOvenTemp(value, tempUnit, decimalSeparator), {
-          value: ovenTemp,
-          text: formatTemperature(ovenTemp, tempUnit),
-          isPastSnapshot,
-        });
+
+  function getChangeText(text: string): string | null {
+    // A blank field means the recipe's temperature, which the placeholder shows.
+    if (ovenTemp === null || text.trim() === '') return null;
+    return describeChange(readOvenTemp(text, tempUnit, decimalSeparator), {
+      value: ovenTemp,
+      text: formatTemperature(ovenTemp, tempUnit),
+      isPastSnapshot,
+    });
+  }
+
   return (
-    <MeasurementRow
+    <NumberRow
+      control={control}
+      fieldName="ovenTemp"
       name={t('bakes.oven')}
-      changeText={changeText}
-      errorMessage={fieldState.error?.message}
-      onReset={() => onChange(recipeText)}
-    >
-      <NumberField
-        ref={ref}
-        label={t('bakes.editor.ovenLabel')}
-        isLabelHidden
-        unit={`°${tempUnit}`}
-        placeholder={recipeText}
-        value={value}
-        onChangeText={onChange}
-        isEmphasized={changeText !== null}
-        isInvalid={fieldState.invalid}
-        style={useFieldSize(NUMBER_FIELD_WIDTH)}
-      />
-    </MeasurementRow>
+      label={t('bakes.editor.ovenLabel')}
+      unit={`°${tempUnit}`}
+      placeholder={recipeText}
+      recipeText={recipeText}
+      getChangeText={getChangeText}
+    />
   );
 }
 

@@ -202,3 +202,37 @@ describe('oven and stages', () => {
     expect(screen.getByText('Use 0 min to 72 hours.')).toBeOnTheScreen();
   });
 });
+
+describe('choosing a recipe after adding an ingredient', () => {
+  async function addIngredientAndChooseRecipe(name: string, grams: string) {
+    const device = await renderApp('/bakes/new', { recipes: [loaf] });
+    await addChange(/^Add an ingredient/);
+    await enterText('Ingredient name', name);
+    await enterText('Ingredient weight', grams);
+    await press(/^Choose a recipe/);
+    await press(/^Country Loaf/, 'radio');
+    return device;
+  }
+
+  test('moves its weight into the row of the same name', async () => {
+    const device = await addIngredientAndChooseRecipe(' FLOUR ', '450');
+
+    expect(await saveModifications(device)).toMatchObject([
+      { ingredientId: loaf.ingredients[0].id, fromValue: 500, toValue: 450 },
+    ]);
+  });
+
+  test('keeps the recipe’s weight when none was entered', async () => {
+    const device = await addIngredientAndChooseRecipe('Flour', '');
+
+    expect(await saveModifications(device)).toEqual([]);
+  });
+
+  test('keeps an ingredient that the recipe lacks', async () => {
+    const device = await addIngredientAndChooseRecipe('Walnuts', '80');
+
+    expect(await saveModifications(device)).toMatchObject([
+      { ingredientName: 'Walnuts', fromValue: 0, toValue: 80 },
+    ]);
+  });
+});
