@@ -18,6 +18,10 @@ export const profile = {
     title: 'Export journal',
     description: 'Recipes, bakes and advisor chat in one JSON file. Photos are not inside it.',
     empty: 'There is nothing to export yet. Add a recipe or log a bake first.',
+    tooLargeTitle: 'This export is too large to import',
+    tooLargeMessage:
+      'The file has all your records, but it is over {{maxMegabytes}} MB, so Crumbnote can’t import it again. Keep your journal on this phone too.',
+    confirm: 'Export anyway',
     error: 'The export couldn’t be made. Check that your phone has free space, then try again.',
   },
   import: {

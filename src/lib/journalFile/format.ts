@@ -40,3 +40,9 @@ export function buildFileChunks(journal: SerializedJournal, exportTime: number):
     '\n}\n',
   ];
 }
+
+/** Returns the size of the UTF-8 file that `chunks` make. */
+export function countFileBytes(chunks: string[]): number {
+  const encoder = new TextEncoder();
+  return chunks.reduce((byteCount, chunk) => byteCount + encoder.encode(chunk).length, 0);
+}

@@ -68,6 +68,8 @@ describe('a recipe', () => {
     [{ id: '1' }, 'invalidId', ['id']],
     [{ name: '' }, 'missing', ['name']],
     [{ name: 'a'.repeat(81) }, 'tooLong', ['name']],
+    [{ name: '\0Rye' }, 'invalid', ['name']],
+    [{ ingredients: [{ ...flour, name: '\0' }] }, 'invalid', ['ingredients', 0, 'name']],
     [{ category: undefined }, 'missing', ['category']],
     [{ category: 'soup' }, 'invalid', ['category']],
     [{ ovenTemp: 450 }, 'outOfRange', ['ovenTemp']],

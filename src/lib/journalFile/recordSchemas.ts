@@ -45,7 +45,12 @@ function checkOvenTemp(snapshot: RecipeSnapshot, context: z.RefinementCtx): void
   context.addIssue({ code: 'custom', path: ['ovenTemp'], ...asMessage('outOfRange') });
 }
 
-const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+// SQLite's length() stops at a NUL, so its constraints see a name that starts with one as empty.
+const nameSchema = z
+  .string()
+  .min(1)
+  .max(MAX_NAME_LENGTH)
+  .regex(/^[^\0]/);
 const notesSchema = z.string().max(MAX_NOTES_LENGTH);
 const roleSchema = z.enum(INGREDIENT_ROLES).nullable();
 const modificationTextSchema = z.string().max(MAX_MODIFICATION_LENGTH);
