@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
 
 import { t } from '@/i18n';
 import { borderWidths, radii, spacing } from '@/theme';
@@ -8,6 +8,7 @@ import { borderWidths, radii, spacing } from '@/theme';
 import { AppText } from './AppText';
 import type { Action } from './Banner';
 import { Button, type ButtonVariant } from './Button';
+import { Overlay } from './Overlay';
 import { useColors } from './useColors';
 
 interface ConfirmDialogProps {
@@ -27,9 +28,8 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const colors = useColors();
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onCancel}
@@ -52,7 +52,7 @@ export function ConfirmDialog({
           <Button variant="quiet" label={cancelLabel} onPress={onCancel} />
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

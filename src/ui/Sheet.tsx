@@ -1,16 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
-  Keyboard,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
   type DimensionValue,
 } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,7 +17,9 @@ import { borderWidths, durations, opacities, radii, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { Overlay } from './Overlay';
 import { useColors } from './useColors';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 interface SheetProps {
   title: string;
@@ -51,11 +50,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  useEffect(() => Keyboard.dismiss(), []);
+  const keyboardHeight = useKeyboardHeight();
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         isVisible
         coverScreen={false}
@@ -71,7 +69,6 @@ export function Sheet({
       >
         <View
           role="dialog"
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
@@ -98,7 +95,7 @@ export function Sheet({
           )}
         </View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

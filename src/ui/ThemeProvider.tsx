@@ -18,6 +18,7 @@ import { useSettingsStore } from '@/state/settings';
 import { darkColors, fontFamilies, lightColors, type Colors } from '@/theme';
 
 import type { IconSource } from './Icon';
+import { ScreenLayer } from './Overlay';
 
 // The icons that react-native-paper-dates asks for by name.
 const PAPER_ICONS: Record<string, IconSource> = {
@@ -75,7 +76,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME} settings={PAPER_SETTINGS}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {children}
+      <ScreenLayer>{children}</ScreenLayer>
     </PaperProvider>
   );
 }

@@ -1,16 +1,16 @@
 import { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { Portal } from 'react-native-paper';
 
 import { t } from '@/i18n';
 import { showNotice } from '@/state/notice';
 import { durations, radii, spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { layout } from '@/ui/layout';
+import { Overlay } from '@/ui/Overlay';
 import { Touchable } from '@/ui/Touchable';
 import { useColors } from '@/ui/useColors';
 
@@ -31,7 +31,6 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): React
   // Separate from `status`, because onCameraReady can still fire after onMountError.
   const [hasMountFailed, setHasMountFailed] = useState(false);
   const [capturedUri, setCapturedUri] = useState<string | null>(null);
-  useEffect(() => Keyboard.dismiss(), []);
 
   async function takePhoto(): Promise<void> {
     setStatus('capturing');
@@ -77,7 +76,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): React
   }
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         isVisible
         coverScreen={false}
@@ -121,7 +120,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps): React
           )}
         </ViewerFrame>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -25,7 +25,6 @@ export function ViewerFrame(props: ViewerFrameProps): ReactNode {
   const backgroundColor = useColors().viewer;
   return (
     <View
-      aria-modal
       onAccessibilityEscape={props.onClose}
       style={[layout.fill, { backgroundColor, paddingTop, paddingBottom }]}
     >

@@ -42,7 +42,7 @@ describe('the free limits', () => {
     ['Log', '/log', ['Log a bake']],
     ['Recipe detail', `/recipes/${recipe.id}`, ['Log a bake']],
     ['Compare', `/compare?recipeId=${recipe.id}`, ['Bake the best again', 'Log a bake']],
-    ['Bake detail', `/bakes/${bestBake.id}`, ['More actions', /^Bake this again/, 'Log a bake']],
+    ['Bake detail', `/bakes/${bestBake.id}`, [/^Bake this again/, 'Log a bake']],
   ])('creating from %s opens Upgrade at the limit', async (_, url, buttonNames) => {
     await renderApp(url, fullJournal);
     for (const name of buttonNames) await press(name);

@@ -214,6 +214,7 @@ describe('a tap on a notification', () => {
 
     await tapNotification(device, '5 min timer');
     await press('Keep editing');
+    await press('Not now');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Tight crumb');
   });
