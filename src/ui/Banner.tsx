@@ -8,6 +8,7 @@ import { radii, sizes, spacing, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 import { useColors } from './useColors';
 
 const FILL_COLORS = {
@@ -30,6 +31,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'info', icon, action }: BannerProps): ReactNode {
   const isError = tone === 'error';
+  useAnnouncement(tone === 'info' ? undefined : message);
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[FILL_COLORS[tone]] }]}>
       <View style={styles.message}>

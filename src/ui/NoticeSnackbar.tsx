@@ -7,6 +7,7 @@ import { durations, radii, sizes, spacing, textStyles } from '@/theme';
 
 import { AppText } from './AppText';
 import { FORM_TOOLBAR_CLEARANCE } from './FormBody';
+import { useAnnouncement } from './useAnnouncement';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 // Clears the tab bar and a PageFooter.
@@ -28,6 +29,8 @@ export function NoticeSnackbar(): ReactNode {
     <Portal key={sequenceNumber}>
       <Snackbar
         visible
+        // NoticeMessage announces the text, which Android's live region would repeat.
+        accessibilityLiveRegion="none"
         duration={durations.notice}
         onDismiss={() => {
           // The action runs first, and may already have shown another notice.
@@ -43,10 +46,15 @@ export function NoticeSnackbar(): ReactNode {
         wrapperStyle={wrapperStyle}
         style={styles.snackbar}
       >
-        <AppText color="onNavigationStrong">{notice.message}</AppText>
+        <NoticeMessage message={notice.message} />
       </Snackbar>
     </Portal>
   );
+}
+
+function NoticeMessage({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return <AppText color="onNavigationStrong">{message}</AppText>;
 }
 
 const styles = StyleSheet.create({

@@ -15,6 +15,7 @@ import { borderWidths, DEFAULT_MAX_FONT_SCALE, radii, sizes, spacing, textStyles
 import { AppText } from './AppText';
 import { HasFormToolbarContext } from './FormBody';
 import { layout } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 import { useColors } from './useColors';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -137,6 +138,7 @@ export function NumberField({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message, 'fieldError');
   if (!message) return null;
   return (
     <AppText role="alert" variant="smallStrong" color="error">

@@ -11,6 +11,7 @@ import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useColors } from '@/ui/useColors';
 
 import type { AdvisorFailure } from './advisorFailure';
@@ -30,13 +31,15 @@ export function FailureNotice({ failure, canRetry, onRetry }: FailureNoticeProps
   const { formatTimeOfDay } = useFormatter();
   const isLimit = failure?.reason === 'limit';
   const backgroundColor = isLimit ? colors.highlightContainer : colors.errorContainer;
+  const message = t(`advisor.failure.${failure?.reason ?? 'interrupted'}`);
+  useAnnouncement(failure ? message : undefined);
   return (
     <View style={[layout.wrappingRow, styles.notice, { backgroundColor }]}>
       <View style={[layout.row, styles.message]}>
         <Icon source={isLimit ? Hourglass : CircleAlert} color={isLimit ? 'onSurface' : 'error'} />
         <View style={layout.grow}>
           <AppText role="alert" variant="bodyStrong">
-            {t(`advisor.failure.${failure?.reason ?? 'interrupted'}`)}
+            {message}
           </AppText>
           {failure?.resetsAt !== undefined && (
             <AppText variant="small">

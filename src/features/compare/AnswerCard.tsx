@@ -6,6 +6,7 @@ import { useFormatter } from '@/state/appContext';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
+import { useChangeAnnouncement } from '@/ui/useAnnouncement';
 
 import { buildAnswerSentence } from './answerSentence';
 import { describeChangeCount, describeRatingDelta } from './changeText';
@@ -18,13 +19,15 @@ interface AnswerCardProps {
 export function AnswerCard({ comparison, targetRole }: AnswerCardProps): ReactNode {
   const formatter = useFormatter();
   const isRatingUnexplained = listChanges(comparison).length === 0 && comparison.ratingDelta !== 0;
+  const sentence = buildAnswerSentence(comparison, targetRole, formatter);
+  useChangeAnnouncement(sentence);
   return (
     <Card tone="highlight" style={layout.tightStack}>
       <AppText variant="label" color="onHighlightVariant">
         {describeChangeCount(comparison)} · {describeRatingDelta(comparison.ratingDelta)}
       </AppText>
-      <AppText variant="cardTitle" color="onHighlight" aria-live="polite">
-        {buildAnswerSentence(comparison, targetRole, formatter)}
+      <AppText variant="cardTitle" color="onHighlight">
+        {sentence}
       </AppText>
       {isRatingUnexplained && (
         <AppText color="onHighlightVariant">{t('compare.sentence.noneHint')}</AppText>

@@ -17,6 +17,7 @@ import { IconButton } from '@/ui/Button';
 import { layout } from '@/ui/layout';
 import { goBack } from '@/ui/navigation';
 import { QueryPage } from '@/ui/QueryPage';
+import { useChangeAnnouncement } from '@/ui/useAnnouncement';
 
 import { usePhotoUri } from './usePhotoUri';
 import { ViewerFrame } from './ViewerFrame';
@@ -50,6 +51,8 @@ function PhotoViewer({ bake, initialIndex }: { bake: Bake; initialIndex: number 
   const carouselRef = useRef<CarouselRef>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const total = bake.photos.length;
+  const counterText = t('bakes.photos.counter', { number: currentIndex + 1, total });
+  useChangeAnnouncement(counterText);
 
   function showPhoto(index: number): void {
     setCurrentIndex(index);
@@ -64,14 +67,8 @@ function PhotoViewer({ bake, initialIndex }: { bake: Bake; initialIndex: number 
         isDisabled={currentIndex === 0}
         onPress={() => showPhoto(currentIndex - 1)}
       />
-      <AppText
-        variant="number"
-        color="onNavigationStrong"
-        align="center"
-        aria-live="polite"
-        style={styles.counter}
-      >
-        {t('bakes.photos.counter', { number: currentIndex + 1, total })}
+      <AppText variant="number" color="onNavigationStrong" align="center" style={styles.counter}>
+        {counterText}
       </AppText>
       <IconButton
         icon={ChevronRight}

@@ -13,6 +13,7 @@ import { Icon, type IconSource } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 import { Touchable } from '@/ui/Touchable';
+import { useChangeAnnouncement } from '@/ui/useAnnouncement';
 import { useColors } from '@/ui/useColors';
 
 import type { FormRowProps } from './useFormRows';
@@ -99,12 +100,12 @@ export function BlankTag(): ReactNode {
 
 function MoveButtons({ actions, index }: RowPosition): ReactNode {
   const total = actions.countMovableRows();
+  const positionText = t('recipes.editor.position', { number: index + 1, total });
+  useChangeAnnouncement(positionText);
   if (total < 2) return null;
   return (
     <View style={layout.tightStack}>
-      <AppText variant="label" aria-live="polite">
-        {t('recipes.editor.position', { number: index + 1, total })}
-      </AppText>
+      <AppText variant="label">{positionText}</AppText>
       <View style={layout.columns}>
         <Button
           variant="secondary"

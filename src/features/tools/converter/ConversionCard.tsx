@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, textStyles } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
+import { useChangeAnnouncement } from '@/ui/useAnnouncement';
 
 export interface ConversionText {
   /** What was converted. */
@@ -18,6 +19,7 @@ export interface ConversionText {
 const MAX_DISPLAY_LENGTH = 5;
 
 export function ConversionCard({ source, result, unit, detail }: ConversionText): ReactNode {
+  useChangeAnnouncement(`${result} ${unit}`);
   return (
     <Card
       tone="highlight"
@@ -27,7 +29,7 @@ export function ConversionCard({ source, result, unit, detail }: ConversionText)
       <AppText variant="bodyStrong" color="onHighlightVariant">
         {source}
       </AppText>
-      <View aria-live="polite" style={styles.result}>
+      <View style={styles.result}>
         <AppText
           variant={result.length > MAX_DISPLAY_LENGTH ? 'numberLarge' : 'display'}
           color="onHighlight"
