@@ -7,4 +7,5 @@ import { Platform } from 'react-native';
 import { createBrowserApp } from './browser/createBrowserApp';
 import { createPhoneApp } from './phone/createPhoneApp';
 
-registerRootComponent(Platform.OS === 'web' ? createBrowserApp() : createPhoneApp());
+if (Platform.OS === 'web') void createBrowserApp().then(registerRootComponent);
+else registerRootComponent(createPhoneApp());

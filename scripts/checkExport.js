@@ -19,8 +19,8 @@ const { fileMetadata } = readJson('metadata.json');
 for (const platform of ['ios', 'android']) {
   const { bundle, assets } = fileMetadata[platform];
   const { sources } = readJson(`${bundle}.map`);
-  if (!sources.includes('/src/App.tsx')) {
-    throw new Error(`The ${platform} source map does not list /src/App.tsx`);
+  if (!sources.includes('/src/createApp.tsx')) {
+    throw new Error(`The ${platform} source map does not list /src/createApp.tsx`);
   }
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0) {

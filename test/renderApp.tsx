@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/features/shell/AppProviders';
+import { startApp } from '@/state/startApp';
 
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 
@@ -12,9 +13,10 @@ export async function renderApp(initialUrl: string, options: TestDeviceOptions =
 }
 
 export async function launchApp(device: TestDevice, initialUrl: string) {
+  const startup = startApp(device.services);
   renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProviders services={device.services}>{children}</AppProviders>,
+    wrapper: ({ children }) => <AppProviders startup={startup}>{children}</AppProviders>,
   });
   await flushUpdates();
 }

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { getItem, setItem } from 'expo-secure-store';
 import type { ComponentType, ReactNode } from 'react';
 
-import { App } from '@/App';
+import { createApp } from '@/createApp';
 import { createDeviceServices } from '@/createDeviceServices';
 import { openDatabase, type Database } from '@/db/database';
 
@@ -34,6 +34,7 @@ export function createPhoneApp(): ComponentType {
     void reloadAppAsync();
   }
 
+  const App = createApp(services);
   return function PhoneApp(): ReactNode {
     return (
       <DevMenu
@@ -48,7 +49,7 @@ export function createPhoneApp(): ComponentType {
           )
         }
       >
-        <App services={services} />
+        <App />
       </DevMenu>
     );
   };

@@ -41,6 +41,14 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   };
 }
 
+/** Returns a database whose calls wait for `opening`, and reject if it does. */
+export function deferDatabase(opening: Promise<Database>): Database {
+  return {
+    query: async (sql, parameters) => (await opening).query(sql, parameters),
+    runTransaction: async (work) => (await opening).runTransaction(work),
+  };
+}
+
 async function runAtomically<Result>(
   connection: SqlConnection,
   work: () => Promise<Result>,

@@ -1,19 +1,34 @@
-import { openDatabase } from '@/db/database';
+import { deferDatabase, openDatabase, type Database } from '@/db/database';
 import { createFormatter } from '@/lib/format';
 
 import type { AppContextValue } from './appContext';
 import { loadEntitlement } from './entitlement';
-import { dismissNotice } from './notice';
 import type { Services } from './services';
 import { loadSettings } from './settings';
 
-/** Opens and migrates the database, and loads the stores that the first screen reads. */
-export async function startApp(services: Services): Promise<AppContextValue> {
-  dismissNotice();
-  const [database] = await Promise.all([
-    services.openSqlConnection().then(openDatabase),
-    loadEntitlement(services.secureStore),
-  ]);
+export interface Startup {
+  /** Its database holds each query until `journalOpening` resolves. */
+  context: AppContextValue;
+  entitlementLoading: Promise<void>;
+  journalOpening: Promise<Database>;
+}
+
+/** Starts opening the journal without waiting, so that the first screen renders meanwhile. */
+export function startApp(services: Services): Startup {
+  const journalOpening = openJournal(services);
+  return {
+    context: {
+      services,
+      database: deferDatabase(journalOpening),
+      formatter: createFormatter(services.locale, services.clock.getNow),
+    },
+    entitlementLoading: loadEntitlement(services.secureStore),
+    journalOpening,
+  };
+}
+
+async function openJournal(services: Services): Promise<Database> {
+  const database = await openDatabase(await services.openSqlConnection());
   await loadSettings(database, services.locale);
-  return { services, database, formatter: createFormatter(services.locale, services.clock.getNow) };
+  return database;
 }

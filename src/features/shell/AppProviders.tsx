@@ -1,4 +1,4 @@
-import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,48 +7,42 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppContext } from '@/state/appContext';
 import { createQueryClient } from '@/state/queries';
-import type { Services } from '@/state/services';
-import { startApp } from '@/state/startApp';
+import type { Startup } from '@/state/startApp';
 import { layout } from '@/ui/layout';
 import { NoticeSnackbar } from '@/ui/NoticeSnackbar';
 import { ThemeProvider } from '@/ui/ThemeProvider';
 import { useAppFonts } from '@/ui/useAppFonts';
 
 import { StartupErrorScreen } from './StartupErrorScreen';
+import { useStartup } from './useStartup';
 
 interface AppProvidersProps {
-  services: Services;
+  startup: Startup;
   children: ReactNode;
 }
 
-/** Holds the splash screen until the database and fonts are ready, then renders `children`. */
-export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+/** Renders `children` behind the splash screen, which stays until the journal is open. */
+export function AppProviders({ startup, children }: AppProvidersProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const startup = useQuery(
-    {
-      queryKey: ['startup'],
-      queryFn: () => startApp(services),
-      structuralSharing: false,
-      staleTime: 'static',
-    },
-    queryClient,
-  );
-  const isReady = useAppFonts() && !startup.isPending;
+  const { context, status, retry } = useStartup(startup);
+  const areFontsReady = useAppFonts();
+  const canRenderScreens = status.phase === 'openingJournal' || status.phase === 'ready';
+  const hasStartupEnded = status.phase === 'ready' || status.phase === 'failed';
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    if (areFontsReady && hasStartupEnded) hideSplashScreen();
+  }, [areFontsReady, hasStartupEnded]);
 
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider preload={false}>
           <QueryClientProvider client={queryClient}>
-            <AppContext value={startup.data ?? null}>
+            <AppContext value={context}>
               <ThemeProvider>
-                {isReady && startup.isSuccess && children}
-                {isReady && startup.isError && (
-                  <StartupErrorScreen error={startup.error} onRetry={startup.refetch} />
+                {areFontsReady && canRenderScreens && children}
+                {areFontsReady && status.phase === 'failed' && (
+                  <StartupErrorScreen error={status.error} onRetry={retry} />
                 )}
                 <NoticeSnackbar />
               </ThemeProvider>

@@ -6,7 +6,7 @@ import { Page } from '@/ui/Page';
 import { StatusView } from '@/ui/StatusView';
 
 interface StartupErrorScreenProps {
-  error: Error;
+  error: unknown;
   onRetry: () => void;
 }
 
