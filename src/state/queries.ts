@@ -17,10 +17,13 @@ import { t } from '@/i18n';
 
 import { useDatabase } from './appContext';
 import { showNotice } from './notice';
+import { useFocusGate } from './useFocusGate';
 
-/** The first element of a query key. A write reloads the mounted queries of its scope. */
+/** The first element of a query key. A write reloads the queries of its scope. */
 export type QueryScope = 'journal' | 'advisor' | 'backup' | 'photoFiles' | 'editor';
 export type ScopedQueryKey = [scope: QueryScope, ...parts: unknown[]];
+
+const PRELOAD_LIFETIME_MS = 1000;
 
 interface DatabaseQueryOptions {
   /** Keeps the last result on screen while a changed key loads, as for a search. */
@@ -47,6 +50,7 @@ export function useDatabaseQuery<Data>(
   const database = useDatabase();
   return useQuery({
     queryKey,
+    enabled: useFocusGate(queryKey),
     queryFn: () => load(database),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
@@ -60,19 +64,54 @@ export interface ListPage<Item, Cursor> {
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+export type PageLoader<Item, Cursor> = (
+  database: Database,
+  cursor: Cursor | null,
+) => Promise<ListPage<Item, Cursor>>;
+
 export function usePagedQuery<Item, Cursor>(
   queryKey: ScopedQueryKey,
-  loadPage: (database: Database, cursor: Cursor | null) => Promise<ListPage<Item, Cursor>>,
+  loadPage: PageLoader<Item, Cursor>,
 ): PagedQuery<Item> {
-  const database = useDatabase();
   return useInfiniteQuery({
+    ...buildPagingOptions(useDatabase(), loadPage),
     queryKey,
-    queryFn: ({ pageParam }) => loadPage(database, pageParam as Cursor | null),
-    initialPageParam: null as Cursor | null,
-    getNextPageParam: (page) => page.nextCursor,
+    enabled: useFocusGate(queryKey),
     select: joinPages<Item, Cursor>,
     placeholderData: keepPreviousData,
   });
+}
+
+/** Loads the first page of a list that is about to be shown. A failure is left to the list. */
+export function preloadFirstPage<Item, Cursor>(
+  queryClient: QueryClient,
+  database: Database,
+  queryKey: ScopedQueryKey,
+  loadPage: PageLoader<Item, Cursor>,
+): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({
+    ...buildPagingOptions(database, loadPage),
+    queryKey,
+    pages: 1,
+    gcTime: PRELOAD_LIFETIME_MS,
+  });
+}
+
+interface PagingOptions<Item, Cursor> {
+  queryFn: (context: { pageParam?: unknown }) => Promise<ListPage<Item, Cursor>>;
+  initialPageParam: Cursor | null;
+  getNextPageParam: (page: ListPage<Item, Cursor>) => Cursor | null;
+}
+
+function buildPagingOptions<Item, Cursor>(
+  database: Database,
+  loadPage: PageLoader<Item, Cursor>,
+): PagingOptions<Item, Cursor> {
+  return {
+    queryFn: ({ pageParam }) => loadPage(database, pageParam as Cursor | null),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
 }
 
 function joinPages<Item, Cursor>(data: InfiniteData<ListPage<Item, Cursor>>): Item[] {
@@ -89,8 +128,12 @@ export function useDatabaseMutation<Input = void, Result = void>(
   return useMutation({
     mutationFn: (input: Input) => write(database, input),
     onSuccess: () => reloadScope(queryClient, scope),
-    onError: () => showNotice({ message: t('common.error.save') }),
+    onError: showSaveError,
   });
+}
+
+export function showSaveError(): void {
+  showNotice({ message: t('common.error.save') });
 }
 
 export function reloadScope(queryClient: QueryClient, scope: QueryScope): void {

@@ -8,6 +8,8 @@ import { spacing } from '@/theme';
 import { usePageContentStyle } from './Page';
 import { LoadErrorView, LoadingView } from './StatusView';
 
+const FIRST_PASS_PROPS = { initialDrawBatchSize: 8 };
+
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
@@ -33,6 +35,8 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       // The default anchors the visible rows, which would hide a row added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      // The default measures the first screenful two rows a pass.
+      overrideProps={FIRST_PASS_PROPS}
       onEndReachedThreshold={1}
       onEndReached={() => {
         if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 
 import { t } from '@/i18n';
 import { hasDeletedRecipe, type Bake } from '@/lib/bake';
@@ -16,7 +16,7 @@ import { ComparisonPage } from './ComparisonPage';
 import { loadComparison, type ComparisonRequest } from './loadComparison';
 import { TooFewBakesView } from './TooFewBakesView';
 
-export function CompareScreen(): ReactNode {
+export const CompareScreen = memo(function CompareScreen(): ReactNode {
   const { recipeId, bakeId, baselineId, targetId } = useLocalSearchParams<ComparisonRequest>();
   const request = { recipeId, bakeId, baselineId, targetId };
   const query = useDatabaseQuery(
@@ -40,7 +40,7 @@ export function CompareScreen(): ReactNode {
       }}
     </QueryPage>
   );
-}
+});
 
 function TooFewBakesPage(props: { recipe: Recipe; status: 'noBakes' | 'oneBake' }): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readBakeTotals } from '@/db/totals';
@@ -19,7 +19,7 @@ import { HistoryCard } from './HistoryCard';
 import { TooFewBakesView } from './TooFewBakesView';
 import { useHistoryEntries } from './useHistoryEntries';
 
-export function HistoryScreen(): ReactNode {
+export const HistoryScreen = memo(function HistoryScreen(): ReactNode {
   const { id: recipeId } = useLocalSearchParams<{ id: string }>();
   const recipeQuery = useRecipe(recipeId);
   const entriesQuery = useHistoryEntries(recipeId);
@@ -45,7 +45,7 @@ export function HistoryScreen(): ReactNode {
       )}
     </QueryPage>
   );
-}
+});
 
 function HistoryHeader({ recipeId }: { recipeId: string }): ReactNode {
   const { formatCount, formatOneDecimal } = useFormatter();

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { deleteDraft, saveDraft } from '@/db/drafts';
 import { t } from '@/i18n';
 import { useDatabase } from '@/state/appContext';
 import { showNotice } from '@/state/notice';
-import { useDatabaseMutation } from '@/state/queries';
+import { reloadScope, showSaveError } from '@/state/queries';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { playSuccessHaptic } from '@/ui/haptics';
 
@@ -28,7 +29,6 @@ interface EditorSessionOptions<Values extends FieldValues, Output> {
 
 interface EditorSession {
   submit: () => void;
-  isSaving: boolean;
   /** The question shown on leaving with unsaved input. Render it in the screen. */
   discardDialog: ReactNode;
 }
@@ -39,6 +39,7 @@ export function useEditorSession<Values extends FieldValues, Output>(
 ): EditorSession {
   const { form, draftKey } = options;
   const database = useDatabase();
+  const queryClient = useQueryClient();
   const navigation = useNavigation();
   // A second editor closes with no question, and does not touch its draft.
   const isOnlyEditor = useIsOnlyEditor();
@@ -86,26 +87,24 @@ export function useEditorSession<Values extends FieldValues, Output>(
     else setBlockedAction(data.action);
   });
 
-  const saveMutation = useDatabaseMutation('journal', (target, output: Output) =>
-    target.runTransaction(async (transaction) => {
-      await options.write(transaction, output);
-      await deleteDraft(transaction, draftKey);
-    }),
-  );
-
-  function save(output: Output): void {
+  // Not a mutation hook, whose pending state would render the whole form again before the write.
+  async function save(output: Output): Promise<void> {
     if (phaseRef.current !== 'editing') return;
     phaseRef.current = 'saving';
-    saveMutation.mutate(output, {
-      onSuccess: () => {
-        phaseRef.current = 'closed';
-        playSuccessHaptic();
-        options.onSaved(output);
-      },
-      onError: () => {
-        phaseRef.current = 'editing';
-      },
-    });
+    try {
+      await database.runTransaction(async (transaction) => {
+        await options.write(transaction, output);
+        await deleteDraft(transaction, draftKey);
+      });
+    } catch {
+      phaseRef.current = 'editing';
+      showSaveError();
+      return;
+    }
+    phaseRef.current = 'closed';
+    reloadScope(queryClient, 'journal');
+    playSuccessHaptic();
+    options.onSaved(output);
   }
 
   function submit(): void {
@@ -136,5 +135,5 @@ export function useEditorSession<Values extends FieldValues, Output>(
     />
   );
 
-  return { submit, isSaving: saveMutation.isPending, discardDialog };
+  return { submit, discardDialog };
 }

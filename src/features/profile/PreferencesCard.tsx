@@ -5,7 +5,7 @@ import { THEME_PREFERENCES, type Settings } from '@/db/settings';
 import { t } from '@/i18n';
 import { TEMP_UNITS } from '@/lib/temperature';
 import { useDatabase } from '@/state/appContext';
-import { showNotice } from '@/state/notice';
+import { showSaveError } from '@/state/queries';
 import { updateSettings, useSettingsStore } from '@/state/settings';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
@@ -18,7 +18,7 @@ export function PreferencesCard(): ReactNode {
   const { theme, tempUnit } = useSettingsStore();
 
   function changeSettings(changes: Partial<Settings>): void {
-    updateSettings(database, changes).catch(() => showNotice({ message: t('common.error.save') }));
+    updateSettings(database, changes).catch(showSaveError);
   }
 
   return (

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { BackupSection } from '@/features/backup/BackupSection';
 import { DeleteAccountRow } from '@/features/pro/DeleteAccountRow';
@@ -15,7 +15,7 @@ import { ExportRow } from './ExportRow';
 import { ImportRow } from './ImportRow';
 import { PreferencesCard } from './PreferencesCard';
 
-export function ProfileScreen(): ReactNode {
+export const ProfileScreen = memo(function ProfileScreen(): ReactNode {
   return (
     <Page>
       <TabHeader label={t('profile.label')} title={t('profile.title')} />
@@ -37,4 +37,4 @@ export function ProfileScreen(): ReactNode {
       </PageBody>
     </Page>
   );
-}
+});

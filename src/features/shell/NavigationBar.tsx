@@ -3,7 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Scale from 'lucide-react-native/icons/scale';
 import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,10 +32,13 @@ const BAR_PADDING = 10;
 
 interface NavigationBarProps {
   selectedIndex: number;
-  onSelect: (name: TabName) => void;
+  navigate: (name: TabName) => void;
 }
 
-export function NavigationBar({ selectedIndex, onSelect }: NavigationBarProps): ReactNode {
+export const NavigationBar = memo(function NavigationBar({
+  selectedIndex,
+  navigate,
+}: NavigationBarProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const tabWidth = (useWindowDimensions().width - 2 * spacing.sm) / TAB_NAMES.length;
@@ -67,7 +70,7 @@ export function NavigationBar({ selectedIndex, onSelect }: NavigationBarProps): 
             accessibilityLabel={t(`common.tabs.${name}`)}
             onPress={() => {
               playSelectionHaptic();
-              onSelect(name);
+              navigate(name);
             }}
             style={styles.tab}
           >
@@ -82,7 +85,7 @@ export function NavigationBar({ selectedIndex, onSelect }: NavigationBarProps): 
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -14,7 +14,7 @@ export function TabsLayout(): ReactNode {
     return (
       <View style={{ backgroundColor: background }}>
         {TAB_NAMES[state.index] !== 'timers' && <RunningTimerStrip />}
-        <NavigationBar selectedIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
+        <NavigationBar selectedIndex={state.index} navigate={navigation.navigate} />
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import TimerIcon from 'lucide-react-native/icons/timer';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
@@ -26,7 +26,7 @@ import { summarizeTimers } from './timerText';
 import { useTimerActions } from './useTimerActions';
 import { useTimersQuery } from './useTimersQuery';
 
-export function TimersScreen(): ReactNode {
+export const TimersScreen = memo(function TimersScreen(): ReactNode {
   // Set by a tap on a notification.
   const { timerId } = useLocalSearchParams<{ timerId?: string }>();
   const { data: timers, isError, refetch } = useTimersQuery();
@@ -44,7 +44,7 @@ export function TimersScreen(): ReactNode {
       {renderBody()}
     </Page>
   );
-}
+});
 
 interface TimersBodyProps {
   timers: Timer[];

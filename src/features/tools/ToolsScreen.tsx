@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Replace from 'lucide-react-native/icons/replace';
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useJournalTotals } from '@/features/statistics/useJournalTotals';
@@ -42,7 +42,7 @@ const TOOLS: Tool[] = [
 /** The narrowest screen on which the longest title fits a half-width tile. */
 const MIN_GRID_WIDTH = 375;
 
-export function ToolsScreen(): ReactNode {
+export const ToolsScreen = memo(function ToolsScreen(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isPro = useIsPro();
   const totalsText = useTotalsText();
@@ -64,7 +64,7 @@ export function ToolsScreen(): ReactNode {
       </PageBody>
     </Page>
   );
-}
+});
 
 function useTotalsText(): string | undefined {
   const { formatCount, formatOneDecimal } = useFormatter();

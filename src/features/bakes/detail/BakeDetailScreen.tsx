@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BakeBackupStatus } from '@/features/backup/BakeBackupStatus';
@@ -24,14 +24,14 @@ import { ChangeList } from './ChangeList';
 import { RatingSummary } from './RatingSummary';
 import { useBakeDeletion } from './useBakeDeletion';
 
-export function BakeDetailScreen(): ReactNode {
+export const BakeDetailScreen = memo(function BakeDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryPage query={useBake(id)} notFoundKind="bake">
       {(bake) => <BakeDetail bake={bake} />}
     </QueryPage>
   );
-}
+});
 
 function BakeDetail({ bake }: { bake: Bake }): ReactNode {
   const { formatFullDay } = useFormatter();

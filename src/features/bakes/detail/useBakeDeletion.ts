@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import type { Bake } from '@/lib/bake';
 import { useDatabase } from '@/state/appContext';
 import { showNotice } from '@/state/notice';
-import { reloadScope } from '@/state/queries';
+import { reloadScope, showSaveError } from '@/state/queries';
 import { goBack } from '@/ui/navigation';
 
 /**
@@ -43,7 +43,7 @@ export function useBakeDeletion(bakeId: string): () => void {
       reloadScope(queryClient, 'journal');
       offerUndo(deletedBake, t('bakes.detail.deleted'));
     } catch {
-      showNotice({ message: t('common.error.save') });
+      showSaveError();
     }
   };
 }

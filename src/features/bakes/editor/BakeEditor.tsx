@@ -15,7 +15,7 @@ import { t } from '@/i18n';
 import type { Bake } from '@/lib/bake';
 import { MAX_NOTES_LENGTH } from '@/lib/limits';
 import { useDatabase, useFormatter, useServices } from '@/state/appContext';
-import { showNotice } from '@/state/notice';
+import { showSaveError } from '@/state/queries';
 import { Button } from '@/ui/Button';
 import { FormBody, FormToolbar } from '@/ui/FormBody';
 import { StackHeader } from '@/ui/Headers';
@@ -97,7 +97,7 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
     try {
       await deleteDraft(database, draftKey);
     } catch {
-      showNotice({ message: t('common.error.save') });
+      showSaveError();
       return;
     }
     releaseDraft();
@@ -137,7 +137,7 @@ function BakeEditorForm(props: BakeEditorProps & { onDraftDeleted: () => void })
       <PageFooter>
         <Button
           label={t('bakes.editor.save')}
-          isBusy={session.isSaving || attachments.isImporting}
+          isBusy={attachments.isImporting}
           onPress={session.submit}
         />
       </PageFooter>

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -14,6 +15,7 @@ import { useSettingsStore } from '@/state/settings';
 import { goBack } from '@/ui/navigation';
 import { QueryPage } from '@/ui/QueryPage';
 
+import { preloadLog } from '../log/logQuery';
 import { BakeEditor } from './BakeEditor';
 import { loadEditedBakeStart, loadNewBakeStart, type NewBakeParams } from './editorStart';
 
@@ -28,6 +30,7 @@ export function NewBakeScreen(): ReactNode {
 function NewBakeEditor(): ReactNode {
   const params = useLocalSearchParams<NewBakeParams>();
   const database = useDatabase();
+  const queryClient = useQueryClient();
   const formatter = useFormatter();
   const { clock } = useServices();
   const tempUnit = useSettingsStore((settings) => settings.tempUnit);
@@ -40,7 +43,8 @@ function NewBakeEditor(): ReactNode {
     ),
   );
 
-  function showInLog(bake: Bake): void {
+  async function showInLog(bake: Bake): Promise<void> {
+    await preloadLog(queryClient, database);
     dismissNotice();
     router.dismissTo({ pathname: '/log', params: { savedBakeId: bake.id } });
     // The bake is saved either way, and Compare is also on its detail screen.

@@ -3,18 +3,17 @@ import dayjs from 'dayjs';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readLogPage, type LogEntry } from '@/db/bakeLog';
-import type { BakeCursor } from '@/db/bakePages';
+import type { LogEntry } from '@/db/bakeLog';
 import { t } from '@/i18n';
 import type { Bake } from '@/lib/bake';
 import { useServices } from '@/state/appContext';
 import { useBake } from '@/state/journal';
-import { usePagedQuery } from '@/state/queries';
 import { spacing } from '@/theme';
 import { PagedList } from '@/ui/PagedList';
 
 import { useIsBestBake } from '../useIsBestBake';
 import type { LogFilter } from './LogFilters';
+import { useLogEntries } from './logQuery';
 import { LogRow } from './LogRow';
 
 /** The rows that a small phone shows above a snackbar without scrolling. */
@@ -37,10 +36,7 @@ export function LogList({ filter, savedBakeId, emptyView }: LogListProps): React
   const listRef = useRef<FlashListRef<LogEntry>>(null);
   const recipeId = filter.recipe?.id;
   const minRating = filter.minRating ?? undefined;
-  const query = usePagedQuery<LogEntry, BakeCursor>(
-    ['journal', 'log', recipeId, minRating],
-    (database, cursor) => readLogPage(database, { recipeId, minRating }, cursor),
-  );
+  const query = useLogEntries({ recipeId, minRating });
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -71,7 +71,17 @@ export const LogRow = memo(function LogRow({ bake, isBest, heading }: LogRowProp
       </Card>
     </>
   );
-});
+}, isSameRow);
+
+// A reload gives every bake a new object, so rows are compared by what an edit changes.
+function isSameRow(previous: LogRowProps, next: LogRowProps): boolean {
+  return (
+    previous.bake.id === next.bake.id &&
+    previous.bake.updatedAt === next.bake.updatedAt &&
+    previous.isBest === next.isBest &&
+    previous.heading === next.heading
+  );
+}
 
 const styles = StyleSheet.create({
   heading: { marginBottom: spacing.md },

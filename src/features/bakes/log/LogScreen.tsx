@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { useUsageLabel } from '@/features/tier/useUsageLabel';
 import { t } from '@/i18n';
@@ -20,7 +20,7 @@ function openBakeEditor(): void {
   router.push('/bakes/new');
 }
 
-export function LogScreen(): ReactNode {
+export const LogScreen = memo(function LogScreen(): ReactNode {
   const { savedBakeId } = useLocalSearchParams<{ savedBakeId?: string }>();
   const usageLabel = useUsageLabel('bakes');
   const hasBakes = (useRecordCounts().data?.bakes ?? 0) > 0;
@@ -78,4 +78,4 @@ export function LogScreen(): ReactNode {
       />
     </Page>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { findBake } from '@/db/bakes';
 import type { SqlExecutor } from '@/db/database';
@@ -10,7 +10,7 @@ import { QueryPage } from '@/ui/QueryPage';
 
 import { RecipeDetail, type RecipeDetailProps } from './RecipeDetail';
 
-export function RecipeDetailScreen(): ReactNode {
+export const RecipeDetailScreen = memo(function RecipeDetailScreen(): ReactNode {
   const { id, sourceBakeId } = useLocalSearchParams<{ id: string; sourceBakeId?: string }>();
   const query = useDatabaseQuery(
     ['journal', 'recipeDetail', id, sourceBakeId],
@@ -28,7 +28,7 @@ export function RecipeDetailScreen(): ReactNode {
       )}
     </QueryPage>
   );
-}
+});
 
 async function findRecipeDetail(
   executor: SqlExecutor,

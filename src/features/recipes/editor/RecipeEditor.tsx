@@ -98,7 +98,7 @@ export function RecipeEditor({ recipe, draft, onStartOver }: RecipeEditorProps):
         <NotesField form={form} />
       </FormBody>
       <PageFooter>
-        <Button label={t('recipes.editor.save')} isBusy={session.isSaving} onPress={save} />
+        <Button label={t('recipes.editor.save')} onPress={save} />
       </PageFooter>
       <FormToolbar />
       {session.discardDialog}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecipeSummary } from '@/db/recipeSummaries';
@@ -15,7 +15,11 @@ import { Stars } from '@/ui/RatingStars';
 
 const STAR_SIZE = 15;
 
-export function RecipeListItem({ summary }: { summary: RecipeSummary }): ReactNode {
+export const RecipeListItem = memo(function RecipeListItem({
+  summary,
+}: {
+  summary: RecipeSummary;
+}): ReactNode {
   const history = describeHistory(summary, useFormatter());
   const categoryText = t(`common.category.${summary.category}`);
   const spokenHistory = history
@@ -50,7 +54,7 @@ export function RecipeListItem({ summary }: { summary: RecipeSummary }): ReactNo
       </View>
     </Card>
   );
-}
+});
 
 /** Returns null for a recipe with no bakes. */
 function describeHistory(

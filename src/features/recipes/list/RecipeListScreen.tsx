@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { listRecipeSummaries, type RecipeFilter, type RecipeSummary } from '@/db/recipeSummaries';
 import { useUsageLabel } from '@/features/tier/useUsageLabel';
@@ -25,7 +25,7 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 const PAGE_SIZE = 20;
 const NO_FILTER: RecipeFilter = { searchText: '', category: null };
 
-export function RecipeListScreen(): ReactNode {
+export const RecipeListScreen = memo(function RecipeListScreen(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const listRef = useRef<FlashListRef<RecipeSummary>>(null);
   const usageLabel = useUsageLabel('recipes');
@@ -83,7 +83,7 @@ export function RecipeListScreen(): ReactNode {
       />
     </Page>
   );
-}
+});
 
 function useRecipeSummaries(filter: RecipeFilter): PagedQuery<RecipeSummary> {
   return usePagedQuery<RecipeSummary, number>(
