@@ -26,7 +26,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      fullyParallel: true,
+      use: { deviceScaleFactor: 1.5 },
+    },
     { name: 'bench', testDir: 'e2e/bench', timeout: 1_800_000 },
   ],
   webServer: previewUrl
