@@ -3,7 +3,7 @@ import BetterSqlite from 'better-sqlite3';
 import { openDatabase } from '@/db/database';
 import type { SqlConnection } from '@/services/sqlConnection';
 
-export interface TestSqlConnection extends SqlConnection {
+interface TestSqlConnection extends SqlConnection {
   /** Makes each statement for which `shouldFail` returns true throw. Null ends the failures. */
   failStatements(shouldFail: ((sql: string) => boolean) | null): void;
 }

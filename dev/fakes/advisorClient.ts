@@ -13,7 +13,7 @@ export const CANNED_REPLIES = {
     'The extra water and the longer proof both loosen the dough, and a cooler oven lets it spread before the crust sets.\n\nChange one thing next time: keep the water, and go back to the shorter proof.',
 };
 
-export interface FakeAdvisorClient extends AdvisorClient {
+interface FakeAdvisorClient extends AdvisorClient {
   requests: Schemas['AdvisorRequest'][];
 }
 

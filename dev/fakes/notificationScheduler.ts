@@ -6,7 +6,7 @@ import type {
 
 import type { StandInSettings } from '../standInSettings';
 
-export interface FakeNotificationScheduler extends NotificationScheduler {
+interface FakeNotificationScheduler extends NotificationScheduler {
   /** Returns every notification that was scheduled and not cancelled. */
   listNotifications(): LocalNotification[];
   /** With no subscriber, this is the tap that launches the app. */

@@ -3,7 +3,7 @@ import type { PhotoBackupClient } from '@/api/photoBackupClient';
 
 import type { StandInSettings } from '../standInSettings';
 
-export interface FakePhotoBackupClient extends PhotoBackupClient {
+interface FakePhotoBackupClient extends PhotoBackupClient {
   /** The server copies, keyed by photo id. */
   files: Map<string, ArrayBuffer>;
 }

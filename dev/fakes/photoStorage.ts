@@ -2,7 +2,7 @@ import type { PhotoStorage } from '@/services/photoStorage';
 
 import type { StandInSettings } from '../standInSettings';
 
-export interface MemoryPhotoStorage extends PhotoStorage {
+interface MemoryPhotoStorage extends PhotoStorage {
   /** Keyed by localUri. An imported photo's bytes are the text of its source URI. */
   files: Map<string, ArrayBuffer>;
 }

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from './database';
 
-export interface BackupDeletion {
+interface BackupDeletion {
   photoId: string;
   dueAt: number;
 }

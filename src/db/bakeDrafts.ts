@@ -12,7 +12,7 @@ export function buildEditedBakeDraftKey(bakeId: string): string {
   return EDITED_BAKE_PREFIX + bakeId;
 }
 
-export interface NewBakeDraftSummary {
+interface NewBakeDraftSummary {
   /** The recipe that the editor was opened with, which is part of the draft's key. */
   recipeId: string | null;
   name: string | null;

@@ -11,7 +11,7 @@ export interface PhotoUpload {
   retryAt: number | null;
 }
 
-export interface UploadFailure {
+interface UploadFailure {
   reason: UploadFailureReason;
   attemptCount: number;
   /** Null marks the photo as failed. */

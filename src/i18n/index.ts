@@ -11,7 +11,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',

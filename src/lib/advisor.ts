@@ -1,11 +1,8 @@
 export const MAX_QUESTION_LENGTH = 2000;
 
-export const ADVISOR_ROLES = ['user', 'advisor'] as const;
-export type AdvisorRole = (typeof ADVISOR_ROLES)[number];
-
 export interface AdvisorMessage {
   id: string;
-  role: AdvisorRole;
+  role: 'user' | 'advisor';
   text: string;
   /** The linked bake, which may have been deleted since. */
   bakeId: string | null;

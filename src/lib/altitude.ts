@@ -19,7 +19,7 @@ export interface AltitudeAdjustment {
 
 /** Covers every inhabited elevation. */
 export const ELEVATION_FEET_RANGE: NumberRange = { min: -1500, max: 18_000 };
-export const ADJUSTMENT_STEP_FEET = 3000;
+const ADJUSTMENT_STEP_FEET = 3000;
 
 const METRES_PER_FOOT = 0.3048;
 const OVEN_INCREASE_FAHRENHEIT = 15;

@@ -9,13 +9,13 @@ function createSuffixes(...groups: [factor: number, suffixes: string[]][]): Unit
   return new Map(groups.flatMap(([factor, suffixes]) => suffixes.map((name) => [name, factor])));
 }
 
-export const NO_SUFFIXES = createSuffixes();
+const NO_SUFFIXES = createSuffixes();
 export const GRAM_SUFFIXES = createSuffixes(
   [1, ['g', 'gr', 'gram', 'grams']],
   [1000, ['kg', 'kilo', 'kilos']],
 );
-export const HOUR_SUFFIXES = createSuffixes([1, ['h', 'hr', 'hrs', 'hour', 'hours']]);
-export const MINUTE_SUFFIXES = createSuffixes([1, ['m', 'min', 'mins', 'minute', 'minutes']]);
+const HOUR_SUFFIXES = createSuffixes([1, ['h', 'hr', 'hrs', 'hour', 'hours']]);
+const MINUTE_SUFFIXES = createSuffixes([1, ['m', 'min', 'mins', 'minute', 'minutes']]);
 export const MULTIPLIER_SUFFIXES = createSuffixes([1, ['x', '×']]);
 export const DEGREE_SUFFIXES: Record<TempUnit, UnitSuffixes> = {
   C: createSuffixes([1, ['°', 'c', '°c']]),

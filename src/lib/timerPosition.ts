@@ -1,6 +1,6 @@
 import type { RecipePosition, Timer, TimerRequest } from './timer';
 
-export type StageTimer = Timer & { position: RecipePosition };
+type StageTimer = Timer & { position: RecipePosition };
 
 export function selectRecipeTimers(timers: Timer[], recipeId: string): StageTimer[] {
   return timers.filter((timer): timer is StageTimer => timer.position?.recipeId === recipeId);

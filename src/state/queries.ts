@@ -56,7 +56,7 @@ export function useDatabaseQuery<Data>(
   });
 }
 
-export interface ListPage<Item, Cursor> {
+interface ListPage<Item, Cursor> {
   items: Item[];
   /** Null on the last page. */
   nextCursor: Cursor | null;
@@ -64,7 +64,7 @@ export interface ListPage<Item, Cursor> {
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-export type PageLoader<Item, Cursor> = (
+type PageLoader<Item, Cursor> = (
   database: Database,
   cursor: Cursor | null,
 ) => Promise<ListPage<Item, Cursor>>;

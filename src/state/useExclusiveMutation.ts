@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-export type ExclusiveMutation<Input, Result> = Pick<
+type ExclusiveMutation<Input, Result> = Pick<
   UseMutationResult<Result, Error, Input>,
   'data' | 'error' | 'isPending' | 'reset'
 > & { start(input: Input): void };

@@ -8,7 +8,7 @@ import { buildShadowStyle, Touchable } from './Touchable';
 import { useColors } from './useColors';
 
 /** `highlight`, `timer` and `pro` are filled and raised: a screen has at most one of them. */
-export type CardTone = 'surface' | 'muted' | 'highlight' | 'timer' | 'pro';
+type CardTone = 'surface' | 'muted' | 'highlight' | 'timer' | 'pro';
 
 const FILL_COLORS: Record<CardTone, ColorName> = {
   surface: 'surface',

@@ -5,7 +5,7 @@ import { opacities, type Colors } from '@/theme';
 
 import { useColors } from './useColors';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   accessibilityLabel: string;
   /** Draws a solid shadow at this offset, which the control sinks into while pressed. */
   shadowOffset?: number;

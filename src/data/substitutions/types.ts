@@ -7,7 +7,7 @@ export const SUBSTITUTION_CATEGORIES = [
   'sugars',
   'flavours',
 ] as const;
-export type SubstitutionCategory = (typeof SUBSTITUTION_CATEGORIES)[number];
+type SubstitutionCategory = (typeof SUBSTITUTION_CATEGORIES)[number];
 
 export interface Substitution {
   id: string;

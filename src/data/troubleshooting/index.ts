@@ -4,7 +4,7 @@ import { COOKIE_ENTRIES } from './cookie';
 import { PASTRY_ENTRIES } from './pastry';
 import type { TroubleEntry } from './types';
 
-export { TROUBLE_CATEGORIES, type TroubleCategory, type TroubleEntry } from './types';
+export { TROUBLE_CATEGORIES, type TroubleEntry } from './types';
 
 const ALL_ENTRIES = [...COOKIE_ENTRIES, ...BREAD_ENTRIES, ...CAKE_ENTRIES, ...PASTRY_ENTRIES];
 

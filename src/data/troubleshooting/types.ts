@@ -1,5 +1,5 @@
 export const TROUBLE_CATEGORIES = ['bread', 'cookie', 'cake', 'pastry'] as const;
-export type TroubleCategory = (typeof TROUBLE_CATEGORIES)[number];
+type TroubleCategory = (typeof TROUBLE_CATEGORIES)[number];
 
 export interface TroubleEntry {
   id: string;

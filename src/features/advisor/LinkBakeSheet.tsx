@@ -13,7 +13,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 import { Sheet } from '@/ui/Sheet';
 import { StatusView } from '@/ui/StatusView';
 

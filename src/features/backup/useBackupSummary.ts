@@ -26,7 +26,7 @@ interface Appearance {
   color: ColorName;
 }
 
-export interface BackupSummary extends Appearance {
+interface BackupSummary extends Appearance {
   kind: BackupStatus['kind'];
   progress: BackupProgress;
   message: string;

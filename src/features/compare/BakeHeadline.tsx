@@ -10,7 +10,7 @@ import { radii, spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 
 export function buildSpokenHeadline({ bake, isBest }: HistoryEntry, formatter: Formatter): string {
   const parts = [

@@ -13,7 +13,7 @@ import { AppText } from '@/ui/AppText';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 
 import { AdoptBakeSheet, compareRecipes } from './AdoptBakeSheet';
 

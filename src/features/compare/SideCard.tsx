@@ -14,7 +14,7 @@ import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 import { Touchable } from '@/ui/Touchable';
 
 interface SideCardProps {

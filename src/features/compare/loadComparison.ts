@@ -23,7 +23,7 @@ export interface LoadedPair {
   isFallback: boolean;
 }
 
-export type LoadedComparison =
+type LoadedComparison =
   | LoadedPair
   | { status: 'noBakes' | 'oneBake'; recipe: Recipe }
   | { status: 'unlinked'; bake: Bake };

@@ -16,7 +16,7 @@ import { StackHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
 import { Page, PageBody, PageFooter } from '@/ui/Page';
 import { QueryPage } from '@/ui/QueryPage';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 import { StatusView } from '@/ui/StatusView';
 
 import { LockedPreview } from './LockedPreview';

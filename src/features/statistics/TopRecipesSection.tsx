@@ -11,7 +11,7 @@ import { AppText } from '@/ui/AppText';
 import { RowCard } from '@/ui/Card';
 import { SectionHeader } from '@/ui/Headers';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 import { Row } from '@/ui/Row';
 import { Touchable } from '@/ui/Touchable';
 import { useColors } from '@/ui/useColors';

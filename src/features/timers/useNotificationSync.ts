@@ -6,7 +6,7 @@ import { useDatabase, useFormatter, useServices, type AppContextValue } from '@/
 
 import { describeCompletion } from './timerText';
 
-export type NotificationStatus = 'ok' | 'denied' | 'failed';
+type NotificationStatus = 'ok' | 'denied' | 'failed';
 
 interface SyncOptions {
   shouldRequestPermission?: boolean;

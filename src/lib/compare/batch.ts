@@ -6,7 +6,7 @@ const MIN_BATCH_DEVIATION = 0.05;
 // The most that rounding moves a weight is from just under 1.5 g to 1 g.
 const MAX_RELATIVE_ROUNDING = 1 / 3;
 
-export interface Batch {
+interface Batch {
   factor: number;
   /** The relative error that rounded weights may have put into `factor`. */
   factorError: number;

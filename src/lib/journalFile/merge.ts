@@ -16,7 +16,7 @@ export interface StoredIndex {
 export type MergeAction = 'add' | 'update' | 'skip';
 export type MergeCounts = Record<CollectionName, Record<MergeAction, number>>;
 
-export interface MergePlan {
+interface MergePlan {
   /** The records to add or update. */
   changes: Journal;
   counts: MergeCounts;

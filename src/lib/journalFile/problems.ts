@@ -1,7 +1,6 @@
 import type { CollectionName } from './format';
 
-export type FileFault =
-  'tooLarge' | 'empty' | 'notUtf8' | 'notExport' | 'incomplete' | 'newerVersion';
+type FileFault = 'tooLarge' | 'empty' | 'notUtf8' | 'notExport' | 'incomplete' | 'newerVersion';
 
 export type FieldFault =
   | 'missing'
@@ -15,7 +14,7 @@ export type FieldFault =
   | 'photoOfAnotherBake'
   | 'unknownQuestion';
 
-export interface RecordProblem {
+interface RecordProblem {
   fault: FieldFault;
   collection: CollectionName;
   index: number;

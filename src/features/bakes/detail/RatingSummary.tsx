@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 
 import { describeRating } from '../ratings';
 import { useIsBestBake } from '../useIsBestBake';

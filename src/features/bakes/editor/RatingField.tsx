@@ -8,7 +8,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 import { FieldError } from '@/ui/TextField';
 import { Touchable } from '@/ui/Touchable';
 

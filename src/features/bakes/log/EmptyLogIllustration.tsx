@@ -6,7 +6,7 @@ import type { Category } from '@/lib/recipe';
 import { RATING_RANGE } from '@/lib/limits';
 import { radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 
 /** Three rated prints, fanned out. */
 export function EmptyLogIllustration(): ReactNode {

@@ -14,7 +14,7 @@ import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 
 interface LogRowProps {
   bake: Bake;

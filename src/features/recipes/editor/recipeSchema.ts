@@ -32,7 +32,7 @@ import {
   type StageValues,
 } from './formValues';
 
-export type RecipeSchema = z.ZodType<RecipeFields, z.ZodTypeDef, RecipeValues>;
+type RecipeSchema = z.ZodType<RecipeFields, z.ZodTypeDef, RecipeValues>;
 
 /** Reads the fields in screen order, so that the first issue belongs to the topmost field. */
 export function createRecipeSchema(separator: DecimalSeparator): RecipeSchema {

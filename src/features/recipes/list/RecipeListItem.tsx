@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
-import { Stars } from '@/ui/RatingStars';
+import { Stars } from '@/ui/Stars';
 
 const STAR_SIZE = 15;
 

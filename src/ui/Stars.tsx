@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { t } from '@/i18n';
 import type { ColorName } from '@/theme';
 
 import { useColors } from './useColors';
@@ -47,13 +45,5 @@ export function Stars({
       <Path d={buildStarsPath(0, filledCount)} fill={colors[color]} stroke={colors[color]} />
       <Path d={buildStarsPath(filledCount, totalCount)} fill="none" stroke={colors[emptyColor]} />
     </Svg>
-  );
-}
-
-export function RatingStars({ rating, size }: { rating: number; size?: number }): ReactNode {
-  return (
-    <View accessible role="img" accessibilityLabel={t('common.starsOutOfFive', { count: rating })}>
-      <Stars filledCount={rating} totalCount={5} size={size} />
-    </View>
   );
 }
