@@ -82,6 +82,19 @@ export function usePagedQuery<Item, Cursor>(
   });
 }
 
+/** A `usePagedQuery` for a list that is read by offset. A short page is the last one. */
+export function useOffsetPagedQuery<Item>(
+  queryKey: ScopedQueryKey,
+  pageSize: number,
+  loadItems: (database: Database, offset: number, limit: number) => Promise<Item[]>,
+): PagedQuery<Item> {
+  return usePagedQuery<Item, number>(queryKey, async (database, cursor) => {
+    const offset = cursor ?? 0;
+    const items = await loadItems(database, offset, pageSize);
+    return { items, nextCursor: items.length === pageSize ? offset + pageSize : null };
+  });
+}
+
 /** Loads the first page of a list that is about to be shown. A failure is left to the list. */
 export function preloadFirstPage<Item, Cursor>(
   queryClient: QueryClient,

@@ -6,6 +6,7 @@ import { listBakes, type BakeCursor } from '@/db/bakePages';
 import { BakePicture } from '@/features/photos/BakePicture';
 import { t } from '@/i18n';
 import type { Bake } from '@/lib/bake';
+import { RATING_RANGE } from '@/lib/limits';
 import { useFormatter } from '@/state/appContext';
 import { usePagedQuery } from '@/state/queries';
 import { radii, sizes, spacing } from '@/theme';
@@ -71,7 +72,7 @@ function LinkableBake({ bake, onPress }: { bake: Bake; onPress: () => void }): R
           {bake.snapshot.name}
         </AppText>
         <View style={layout.wrappingRow}>
-          <Stars filledCount={bake.rating} totalCount={5} />
+          <Stars filledCount={bake.rating} totalCount={RATING_RANGE.max} />
           <AppText variant="small" color="onSurfaceVariant">
             {formatter.formatDay(bake.bakedAt)}
           </AppText>

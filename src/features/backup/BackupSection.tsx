@@ -13,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
 import { LockBadge } from '@/ui/LockBadge';
 import { Row } from '@/ui/Row';
+import { RowText } from '@/ui/RowText';
 import { useColors } from '@/ui/useColors';
 
 import type { BackupStatus } from './backupStatus';
@@ -34,12 +35,7 @@ export function BackupSection(): ReactNode {
     <RowCard>
       <Row>
         <Icon source={summary.icon} color={summary.color} />
-        <View style={layout.grow}>
-          <AppText variant="bodyStrong">{t('backup.title')}</AppText>
-          <AppText variant="small" color="onSurfaceVariant">
-            {summary.message}
-          </AppText>
-        </View>
+        <RowText title={t('backup.title')} description={summary.message} />
         {action && <Button variant="text" {...action} />}
         {(kind === 'locked' || kind === 'lapsed') && <LockBadge />}
       </Row>

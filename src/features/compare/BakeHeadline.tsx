@@ -5,6 +5,7 @@ import type { HistoryEntry } from '@/db/comparisons';
 import { BakePicture } from '@/features/photos/BakePicture';
 import { t } from '@/i18n';
 import type { Formatter } from '@/lib/format';
+import { RATING_RANGE } from '@/lib/limits';
 import { useFormatter } from '@/state/appContext';
 import { radii, spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
@@ -36,7 +37,7 @@ export function BakeHeadline(props: { entry: HistoryEntry; trailing?: ReactNode 
           <AppText variant="rowTitle">{formatDay(bake.bakedAt)}</AppText>
           {isBest && <Badge label={t('compare.role.best')} />}
         </View>
-        <Stars filledCount={bake.rating} totalCount={5} size={16} />
+        <Stars filledCount={bake.rating} totalCount={RATING_RANGE.max} size={16} />
         {bake.notes !== '' && (
           <AppText variant="small" color="onSurfaceVariant" numberOfLines={1}>
             {bake.notes}

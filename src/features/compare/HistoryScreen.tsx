@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readBakeTotals } from '@/db/totals';
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { t } from '@/i18n';
 import { useFormatter } from '@/state/appContext';
 import { useRecipe } from '@/state/journal';
@@ -48,7 +49,7 @@ export const HistoryScreen = memo(function HistoryScreen(): ReactNode {
 });
 
 function HistoryHeader({ recipeId }: { recipeId: string }): ReactNode {
-  const { formatCount, formatOneDecimal } = useFormatter();
+  const formatter = useFormatter();
   const { data: totals } = useDatabaseQuery(['journal', 'bakeTotals', recipeId], (database) =>
     readBakeTotals(database, recipeId),
   );
@@ -58,11 +59,8 @@ function HistoryHeader({ recipeId }: { recipeId: string }): ReactNode {
       {totals?.averageRating ? (
         <AppText variant="label">
           {t('compare.history.totals', {
-            bakes: t('common.bakeCount', {
-              count: totals.bakeCount,
-              total: formatCount(totals.bakeCount),
-            }),
-            average: formatOneDecimal(totals.averageRating),
+            bakes: formatBakeCount(totals.bakeCount, formatter),
+            average: formatter.formatOneDecimal(totals.averageRating),
           })}
         </AppText>
       ) : null}

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { t } from '@/i18n';
 import { isChange, type IngredientRow } from '@/lib/compare';
@@ -8,6 +7,7 @@ import { AppText } from '@/ui/AppText';
 import { RowCard } from '@/ui/Card';
 import { layout } from '@/ui/layout';
 import { Row } from '@/ui/Row';
+import { RowText } from '@/ui/RowText';
 
 import { describeBatch } from './changeText';
 import { Highlight } from './Highlight';
@@ -67,12 +67,7 @@ function BatchRow({ title, scaledCount }: { title: string; scaledCount: number }
   return (
     <Row accessibilityLabel={`${title}: ${description}.`}>
       <Highlight index={0} />
-      <View style={layout.grow}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="small" color="onSurfaceVariant">
-          {description}
-        </AppText>
-      </View>
+      <RowText title={title} description={description} />
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { listModificationTexts, type Bake } from '@/lib/bake';
 import { adoptBake, listChanges } from '@/lib/compare';
+import { RATING_RANGE } from '@/lib/limits';
 import type { Recipe } from '@/lib/recipe';
 import { useFormatter } from '@/state/appContext';
 import { spacing } from '@/theme';
@@ -43,7 +44,7 @@ export function ReplayBanner(props: { recipe: Recipe; sourceBake: Bake }): React
           </AppText>
           <Stars
             filledCount={sourceBake.rating}
-            totalCount={5}
+            totalCount={RATING_RANGE.max}
             color="onHighlight"
             emptyColor="onHighlightVariant"
           />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { BakePicture } from '@/features/photos/BakePicture';
 import { t } from '@/i18n';
 import type { Bake } from '@/lib/bake';
+import { RATING_RANGE } from '@/lib/limits';
 import { useFormatter } from '@/state/appContext';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
@@ -59,7 +60,7 @@ export function SideCard({ bake, label, isNewBest, onChoose }: SideCardProps): R
           </AppText>
           <Icon source={ChevronDown} />
         </View>
-        <Stars filledCount={bake.rating} totalCount={5} />
+        <Stars filledCount={bake.rating} totalCount={RATING_RANGE.max} />
       </Touchable>
     </Card>
   );

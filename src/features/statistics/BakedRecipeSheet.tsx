@@ -3,18 +3,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { listBakedRecipes } from '@/db/statistics';
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { t } from '@/i18n';
-import type { RecipeTotals } from '@/lib/statistics';
 import { useFormatter } from '@/state/appContext';
-import { usePagedQuery } from '@/state/queries';
+import { useOffsetPagedQuery } from '@/state/queries';
 import { RowCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { PagedList } from '@/ui/PagedList';
 import { ActionRow } from '@/ui/Row';
 import { SearchSheet } from '@/ui/SearchSheet';
 import { StatusView } from '@/ui/StatusView';
-
-import { formatBakeCount } from './statisticsText';
 
 const PAGE_SIZE = 30;
 
@@ -40,13 +38,10 @@ export function BakedRecipeSheet(props: BakedRecipeSheetProps): ReactNode {
 function BakedRecipeResults(props: BakedRecipeSheetProps & { searchText: string }): ReactNode {
   const { searchText, selectedId, onSelect, onClose } = props;
   const formatter = useFormatter();
-  const query = usePagedQuery<RecipeTotals, number>(
+  const query = useOffsetPagedQuery(
     ['journal', 'statistics', 'bakedRecipes', searchText],
-    async (database, cursor) => {
-      const offset = cursor ?? 0;
-      const items = await listBakedRecipes(database, searchText, offset, PAGE_SIZE);
-      return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
-    },
+    PAGE_SIZE,
+    (database, offset, limit) => listBakedRecipes(database, searchText, offset, limit),
   );
 
   return (

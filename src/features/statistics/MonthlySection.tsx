@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { t } from '@/i18n';
 import { sumBy } from '@/lib/numbers';
 import { buildCountTicks, type MonthCount, type MonthlyPeriod } from '@/lib/statistics';
@@ -16,12 +17,7 @@ import { layout } from '@/ui/layout';
 import { useColors } from '@/ui/useColors';
 
 import { AxisLabel, ChartFrame } from './ChartFrame';
-import {
-  describeMonthlyChart,
-  formatBakeCount,
-  formatMonth,
-  getMonthlyCaption,
-} from './statisticsText';
+import { describeMonthlyChart, formatMonth, getMonthlyCaption } from './statisticsText';
 
 const BAR_WIDTH_RATIO = 0.68;
 const BAR_RADIUS = 4;

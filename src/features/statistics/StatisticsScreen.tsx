@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { buildUpgradeHref } from '@/features/tier/upgradeRoute';
 import { t } from '@/i18n';
 import { useFormatter } from '@/state/appContext';
@@ -21,7 +22,6 @@ import { StatusView } from '@/ui/StatusView';
 
 import { LockedPreview } from './LockedPreview';
 import { ProStatistics } from './ProStatistics';
-import { formatBakeCount } from './statisticsText';
 import { useJournalTotals } from './useJournalTotals';
 
 export function StatisticsScreen(): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { t } from '@/i18n';
 import { RATING_RANGE } from '@/lib/limits';
 import type { RecipeTotals } from '@/lib/statistics';
@@ -15,8 +16,6 @@ import { Stars } from '@/ui/Stars';
 import { Row } from '@/ui/Row';
 import { Touchable } from '@/ui/Touchable';
 import { useColors } from '@/ui/useColors';
-
-import { formatBakeCount } from './statisticsText';
 
 const BAR_HEIGHT = 8;
 

@@ -1,13 +1,10 @@
 import dayjs from 'dayjs';
 
 import type { RatingHistory } from '@/db/statistics';
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { t } from '@/i18n';
 import type { Formatter } from '@/lib/format';
 import type { MonthCount } from '@/lib/statistics';
-
-export function formatBakeCount(count: number, formatter: Formatter): string {
-  return t('common.bakeCount', { count, total: formatter.formatCount(count) });
-}
 
 /** Formats a YYYY-MM `month` with a Day.js `pattern`. */
 export function formatMonth(month: string, pattern: 'MMM YYYY' | 'MMMM YYYY' | 'MMMM'): string {

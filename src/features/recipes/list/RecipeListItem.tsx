@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecipeSummary } from '@/db/recipeSummaries';
+import { formatBakeCount } from '@/features/bakes/bakeCountText';
 import { BakePicture } from '@/features/photos/BakePicture';
 import { t } from '@/i18n';
 import type { Formatter } from '@/lib/format';
@@ -59,13 +60,13 @@ export const RecipeListItem = memo(function RecipeListItem({
 /** Returns null for a recipe with no bakes. */
 function describeHistory(
   { averageRating, bakeCount, lastBakedAt }: RecipeSummary,
-  { formatCount, formatDay, formatOneDecimal }: Formatter,
+  formatter: Formatter,
 ): { rating: string; count: string; lastDay: string } | null {
   if (averageRating === null || lastBakedAt === null) return null;
   return {
-    rating: formatOneDecimal(averageRating),
-    count: t('common.bakeCount', { count: bakeCount, total: formatCount(bakeCount) }),
-    lastDay: t('recipes.list.lastBaked', { day: formatDay(lastBakedAt) }),
+    rating: formatter.formatOneDecimal(averageRating),
+    count: formatBakeCount(bakeCount, formatter),
+    lastDay: t('recipes.list.lastBaked', { day: formatter.formatDay(lastBakedAt) }),
   };
 }
 

@@ -8,7 +8,7 @@ import { listRecipeSummaries, type RecipeFilter, type RecipeSummary } from '@/db
 import { useUsageLabel } from '@/features/tier/useUsageLabel';
 import { t } from '@/i18n';
 import { useRecordCounts } from '@/state/journal';
-import { usePagedQuery, type PagedQuery } from '@/state/queries';
+import { useOffsetPagedQuery, type PagedQuery } from '@/state/queries';
 import { IconButton } from '@/ui/Button';
 import { ChipGroup } from '@/ui/Chip';
 import { TabHeader } from '@/ui/Headers';
@@ -86,13 +86,10 @@ export const RecipeListScreen = memo(function RecipeListScreen(): ReactNode {
 });
 
 function useRecipeSummaries(filter: RecipeFilter): PagedQuery<RecipeSummary> {
-  return usePagedQuery<RecipeSummary, number>(
+  return useOffsetPagedQuery(
     ['journal', 'recipeSummaries', filter],
-    async (database, cursor) => {
-      const offset = cursor ?? 0;
-      const items = await listRecipeSummaries(database, filter, offset, PAGE_SIZE);
-      return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
-    },
+    PAGE_SIZE,
+    (database, offset, limit) => listRecipeSummaries(database, filter, offset, limit),
   );
 }
 
