@@ -18,7 +18,7 @@ export async function startQuickTimer(minutes: number) {
 }
 
 /** Passes `minutes` with JavaScript suspended, then returns the app to the foreground. */
-export async function leaveAppFor(device: TestDevice, minutes: number) {
+export async function suspendAppForMinutes(device: TestDevice, minutes: number) {
   device.services.clock.advance(minutes * MS_PER_MINUTE);
   await changeAppState('active');
 }

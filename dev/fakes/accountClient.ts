@@ -13,7 +13,7 @@ const MAX_ATTEMPT_COUNT = 5;
 const RATE_LIMIT_SECONDS = 25 * 60;
 
 interface FakeAccountClient extends AccountClient {
-  /** The open live connections, through which a test can speak as the server. */
+  /** The open live connections, through which a test can send server events. */
   listeners: Set<EntitlementListener>;
   /** Changes the account as an operator would, and tells the open connections. */
   setEntitlement(entitlement: Entitlement): void;

@@ -17,7 +17,7 @@ interface FakeAdvisorClient extends AdvisorClient {
   requests: Schemas['AdvisorRequest'][];
 }
 
-function waitFor(milliseconds: number): Promise<void> {
+function waitForDelay(milliseconds: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, milliseconds));
 }
 
@@ -33,10 +33,10 @@ export function createFakeAdvisorClient(settings: StandInSettings): FakeAdvisorC
         case 'error':
           throw new ApiError('advisor_failed');
         case 'timeout':
-          await waitFor(ADVISOR_TIMEOUT_MS);
+          await waitForDelay(ADVISOR_TIMEOUT_MS);
           throw new ApiError('timeout');
         case 'reply':
-          await waitFor(FAKE_REPLY_DELAY_MS);
+          await waitForDelay(FAKE_REPLY_DELAY_MS);
           return request.bake ? CANNED_REPLIES.linkedBake : CANNED_REPLIES.general;
       }
     },

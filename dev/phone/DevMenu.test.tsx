@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { parseStandInSettings } from '../standInSettings';
 import { DevMenu } from './DevMenu';
 
-function holdFingers(fingerCount, onApplySettings = jest.fn()) {
+function renderAndStartTouch(fingerCount, onApplySettings = jest.fn()) {
   jest.useFakeTimers();
   render(<DevMenu settings={parseStandInSettings({})} onApplySettings={onApplySettings} />);
   fireEvent(screen.getByTestId('dev-menu-area'), 'touchStart', {
@@ -13,14 +13,14 @@ function holdFingers(fingerCount, onApplySettings = jest.fn()) {
 }
 
 test('holding one finger does not open the menu', () => {
-  holdFingers(1);
+  renderAndStartTouch(1);
 
   expect(screen.queryByText('Load the sample journal')).not.toBeOnTheScreen();
 });
 
 test('holding two fingers opens the menu, which sets a stand-in’s behaviour', () => {
   const onApplySettings = jest.fn();
-  holdFingers(2, onApplySettings);
+  renderAndStartTouch(2, onApplySettings);
 
   fireEvent.press(screen.getByText('billing: success'));
   fireEvent.press(screen.getByText('Apply and reload'));

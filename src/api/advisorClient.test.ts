@@ -6,7 +6,7 @@ import { createAdvisorClient } from './advisorClient';
 
 const REQUEST = { question: 'Why is my loaf flat?' };
 
-async function askServer(reply: Reply) {
+async function askLoopbackServer(reply: Reply) {
   const { httpClient } = await connectToLoopback(() => reply);
   return createAdvisorClient(httpClient).askQuestion(REQUEST);
 }
@@ -22,22 +22,24 @@ test('posts the question with the access token', async () => {
 });
 
 test('returns the reply’s text', async () => {
-  expect(await askServer([200, { text: 'Proof less.' }])).toBe('Proof less.');
+  expect(await askLoopbackServer([200, { text: 'Proof less.' }])).toBe('Proof less.');
 });
 
 test('a 429 rejects with the time until the limit resets', async () => {
   const error = { code: 'daily_limit_reached', retryAfterSeconds: 3600 };
-  await expect(askServer([429, error])).rejects.toMatchObject(error);
+  await expect(askLoopbackServer([429, error])).rejects.toMatchObject(error);
 });
 
 test('a proxy’s 502 page rejects as a server error', async () => {
-  await expect(askServer([502, '<h1>Bad Gateway</h1>'])).rejects.toMatchObject({
+  await expect(askLoopbackServer([502, '<h1>Bad Gateway</h1>'])).rejects.toMatchObject({
     code: 'server_error',
   });
 });
 
 test('a Wi-Fi sign-in page is not a reply', async () => {
-  await expect(askServer([200, '<h1>Sign in</h1>'])).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(askLoopbackServer([200, '<h1>Sign in</h1>'])).rejects.toMatchObject({
+    code: 'unreachable',
+  });
 });
 
 test('a server that does not answer in 20 seconds rejects with a timeout', async () => {

@@ -27,7 +27,7 @@ export function openEntitlementSocket(
   let failureCount = 0;
   let isClosed = false;
 
-  async function connect(rejectedTokens?: Schemas['Tokens']): Promise<void> {
+  async function openSocket(rejectedTokens?: Schemas['Tokens']): Promise<void> {
     try {
       const tokens = await (rejectedTokens
         ? httpClient.refreshTokens(rejectedTokens)
@@ -45,7 +45,7 @@ export function openEntitlementSocket(
 
   function scheduleReconnect(rejectedTokens?: Schemas['Tokens']): void {
     const delayMs = computeReconnectDelayMs(failureCount);
-    reconnectTimeoutId = setTimeout(() => connect(rejectedTokens), delayMs);
+    reconnectTimeoutId = setTimeout(() => openSocket(rejectedTokens), delayMs);
     failureCount += 1;
   }
 
@@ -70,7 +70,7 @@ export function openEntitlementSocket(
     return newSocket;
   }
 
-  if (httpClient.baseUrl) void connect();
+  if (httpClient.baseUrl) void openSocket();
   return () => {
     isClosed = true;
     clearTimeout(reconnectTimeoutId);

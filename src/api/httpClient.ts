@@ -29,7 +29,7 @@ export interface HttpClient {
 export function createHttpClient(baseUrl: string, secureStore: SecureStore): HttpClient {
   let pendingRefresh: Promise<Schemas['Tokens']> | null = null;
 
-  async function send<Body>({ timeoutMs, ...request }: HttpRequest): Promise<Body> {
+  async function sendRequest<Body>({ timeoutMs, ...request }: HttpRequest): Promise<Body> {
     if (!baseUrl) throw new ApiError('unreachable');
     const controller = new AbortController();
     const timeoutId = setTimeout(() => controller.abort(), timeoutMs ?? DEFAULT_TIMEOUT_MS);
@@ -66,7 +66,11 @@ export function createHttpClient(baseUrl: string, secureStore: SecureStore): Htt
       return storedTokens;
     }
     const data: Schemas['TokenRefreshRequest'] = { refreshToken: rejectedTokens.refreshToken };
-    const tokens = await send<Schemas['Tokens']>({ method: 'POST', url: '/token/refresh', data });
+    const tokens = await sendRequest<Schemas['Tokens']>({
+      method: 'POST',
+      url: '/token/refresh',
+      data,
+    });
     // A Wi-Fi sign-in page answers 200 too, and must not replace the stored tokens.
     if (!tokens?.refreshToken) throw new ApiError('unreachable');
     // A restore or an account deletion may have replaced the session during the request.
@@ -88,14 +92,14 @@ export function createHttpClient(baseUrl: string, secureStore: SecureStore): Htt
     const tokens = await readTokens();
     if (!tokens) throw new ApiError(baseUrl ? 'not_authenticated' : 'unreachable');
     try {
-      return await send<Body>(addAuthorization(request, tokens));
+      return await sendRequest<Body>(addAuthorization(request, tokens));
     } catch (error) {
       if (getApiErrorCode(error) !== 'not_authenticated') throw error;
-      return send<Body>(addAuthorization(request, await refreshTokens(tokens)));
+      return sendRequest<Body>(addAuthorization(request, await refreshTokens(tokens)));
     }
   }
 
-  return { baseUrl, send, sendAuthenticated, readTokens, saveTokens, refreshTokens };
+  return { baseUrl, send: sendRequest, sendAuthenticated, readTokens, saveTokens, refreshTokens };
 }
 
 function addAuthorization(request: HttpRequest, tokens: Schemas['Tokens']): HttpRequest {

@@ -19,7 +19,7 @@ test('a database from a newer version is refused and left as it was', async () =
   expect(await connection.query('SELECT name FROM sqlite_schema', [])).toEqual([]);
 });
 
-test('a migration that fails leaves no table behind', async () => {
+test('a migration that fails creates no table', async () => {
   const connection = createTestSqlConnection();
   connection.failStatements((sql) => sql === 'COMMIT');
 

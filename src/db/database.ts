@@ -26,7 +26,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   // One connection behind a queue: a query never runs inside another caller's transaction.
   let queueTail: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queueTail.then(task);
     queueTail = result.catch(() => undefined);
     return result;
@@ -36,8 +36,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     query: (sql, parameters = []) => connection.query(sql, parameters),
   };
   return {
-    query: (sql, parameters) => enqueue(() => transaction.query(sql, parameters)),
-    runTransaction: (work) => enqueue(() => runAtomically(connection, () => work(transaction))),
+    query: (sql, parameters) => enqueueTask(() => transaction.query(sql, parameters)),
+    runTransaction: (work) => enqueueTask(() => runAtomically(connection, () => work(transaction))),
   };
 }
 

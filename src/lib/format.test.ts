@@ -5,7 +5,7 @@ const getNow = () => new Date(2027, 0, 10, 12).getTime();
 const formatter = createFormatter({ decimalSeparator: '.', uses24HourClock: false }, getNow);
 const commaFormatter = createFormatter({ decimalSeparator: ',', uses24HourClock: true }, getNow);
 
-test.each([1250, 1.125, 0.25, 100000])('%d survives formatting and parsing', (value) => {
+test.each([1250, 1.125, 0.25, 100000])('%d round-trips through formatting and parsing', (value) => {
   expect(parseQuantity(formatter.formatNumber(value), '.')).toBe(value);
   expect(parseQuantity(commaFormatter.formatNumber(value), ',')).toBe(value);
 });

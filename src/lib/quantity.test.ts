@@ -1,4 +1,4 @@
-import { DEGREE_SUFFIXES, parseDuration, parseQuantity, toDurationText } from './quantity';
+import { DEGREE_SUFFIXES, parseHoursAndMinutes, parseQuantity, toDurationText } from './quantity';
 
 describe.each(['.', ','])('where the decimal separator is "%s"', (separator) => {
   test.each([
@@ -63,9 +63,9 @@ test.each([
   ['1', '-5', null],
   ['soon', '5', null],
 ])('"%s" hours and "%s" minutes give %s minutes', (hours, minutes, expected) => {
-  expect(parseDuration({ hours, minutes }, '.')).toBe(expected);
+  expect(parseHoursAndMinutes({ hours, minutes }, '.')).toBe(expected);
 });
 
-test.each([0, 45, 60, 4320])('%d minutes survive being shown in a form', (minutes) => {
-  expect(parseDuration(toDurationText(minutes), '.')).toBe(minutes);
+test.each([0, 45, 60, 4320])('%d minutes round-trip through the form fields', (minutes) => {
+  expect(parseHoursAndMinutes(toDurationText(minutes), '.')).toBe(minutes);
 });

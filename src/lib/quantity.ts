@@ -51,7 +51,7 @@ export function parseQuantity(
 }
 
 /** Parses an hours field and a minutes field into whole minutes. One of the two may be blank. */
-export function parseDuration(
+export function parseHoursAndMinutes(
   duration: DurationText,
   decimalSeparator: DecimalSeparator,
 ): number | null {

@@ -8,7 +8,7 @@ import { FORM_TOOLBAR_CLEARANCE } from './FormBody';
 
 const KEYBOARD_HEIGHT = 300;
 
-test('a notice sits above an open keyboard and its toolbar', async () => {
+test('a notice is positioned above an open keyboard and its toolbar', async () => {
   jest
     .mocked(useKeyboardState)
     .mockImplementation((selector) => selector({ isVisible: true, height: KEYBOARD_HEIGHT }));

@@ -1,5 +1,5 @@
 import { press, renderApp } from '@test/renderApp';
-import { leaveAppFor, startQuickTimer } from '@test/timers';
+import { suspendAppForMinutes, startQuickTimer } from '@test/timers';
 import { screen } from 'expo-router/testing-library';
 
 test('an open sheet hides the screen from screen readers', async () => {
@@ -26,7 +26,7 @@ test('a dialog hides the sheet below it from screen readers', async () => {
   await press(/^Converter/);
   await press('Ingredient: Flour');
 
-  await leaveAppFor(device, 5);
+  await suspendAppForMinutes(device, 5);
 
   expect(screen.getByRole('heading', { name: 'Time’s up: 5 min timer' })).toBeOnTheScreen();
   expect(screen.queryByRole('searchbox')).toBeNull();

@@ -69,7 +69,7 @@ describe('asking', () => {
     expect(screen.getAllByText(QUESTION)).toHaveLength(1);
   });
 
-  test('an unsent question survives a restart', async () => {
+  test('an unsent question persists after a restart', async () => {
     const device = await openAdvisor();
     await enterText('Your question', QUESTION);
     await advanceTime(DRAFT_DEBOUNCE_MS);
@@ -87,7 +87,7 @@ describe('asking', () => {
 });
 
 describe('history', () => {
-  test('survives a restart', async () => {
+  test('persists after a restart', async () => {
     const device = await openAdvisor();
     await sendQuestion();
     await waitForReply();

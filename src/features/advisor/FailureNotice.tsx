@@ -25,7 +25,7 @@ interface FailureNoticeProps {
   onRetry: () => void;
 }
 
-/** Takes the place of the reply to an unanswered question. */
+/** Replaces the reply to an unanswered question. */
 export function FailureNotice({ failure, canRetry, onRetry }: FailureNoticeProps): ReactNode {
   const colors = useColors();
   const { formatTimeOfDay } = useFormatter();

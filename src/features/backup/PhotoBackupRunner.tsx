@@ -31,13 +31,13 @@ export function PhotoBackupRunner(): null {
     };
   }, [worker, networkMonitor, customerId, canUpload]);
 
-  useEffect(() => downloadRequestStore.subscribe(worker.wake), [worker]);
-  useForegroundEffect(worker.resume);
+  useEffect(() => downloadRequestStore.subscribe(worker.processQueues), [worker]);
+  useForegroundEffect(worker.retryAndProcessQueues);
 
   // A query in the 'journal' scope runs again after each write that can add or delete a photo.
   useDatabaseQuery(['journal', 'backupTrigger'], async () => {
     reloadScope(queryClient, 'backup');
-    worker.wake();
+    worker.processQueues();
     return null;
   });
 

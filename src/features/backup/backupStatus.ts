@@ -5,7 +5,7 @@ export type BackupStatus =
   | { kind: 'locked' | 'lapsed' | 'unregistered' | 'signedOut' | 'empty' | 'full' }
   | { kind: 'offline' | 'uploading' | 'failed' | 'missing' | 'complete'; photoCount: number };
 
-/** Returns the one fact that matters most, of all that apply to `progress`. */
+/** Returns the highest-priority status that applies to `progress`. */
 export function selectBackupStatus(
   progress: BackupProgress,
   isPro: boolean,

@@ -22,9 +22,9 @@ export interface BackupWorker {
   /** Null, for offline or no server session, stops the worker after its current request. */
   setConnection(connection: BackupConnection | null): void;
   /** Checks the queues for new work. */
-  wake(): void;
-  /** Like `wake`, and also gives each failed download one more attempt. */
-  resume(): void;
+  processQueues(): void;
+  /** Like `processQueues`, and also gives each failed download one more attempt. */
+  retryAndProcessQueues(): void;
 }
 
 interface BackupTask {
@@ -38,7 +38,7 @@ export function createBackupWorker(context: TransferContext, onProgress: () => v
   const failedDownloadIds = new Set<string>();
   let connection: BackupConnection | null = null;
   let isRunning = false;
-  let isWakePending = false;
+  let isRunPending = false;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function findDownloadTask(): BackupTask | null {
@@ -94,7 +94,7 @@ export function createBackupWorker(context: TransferContext, onProgress: () => v
     for (let task = await findNextTask(); task; task = await findNextTask()) {
       if (connection !== startingConnection) return;
       if (task.delayMs > 0) {
-        timeoutId = setTimeout(wake, task.delayMs);
+        timeoutId = setTimeout(processQueues, task.delayMs);
         return;
       }
       await task.run();
@@ -104,31 +104,31 @@ export function createBackupWorker(context: TransferContext, onProgress: () => v
 
   async function runUntilIdle(): Promise<void> {
     isRunning = true;
-    while (isWakePending) {
-      isWakePending = false;
+    while (isRunPending) {
+      isRunPending = false;
       clearTimeout(timeoutId);
-      // The queues are in the database, so the next wake repeats a task that was cut short.
+      // The queues are in the database, so the next run repeats a task that was interrupted.
       await runDueTasks().catch(() => undefined);
     }
     isRunning = false;
   }
 
-  function wake(): void {
-    isWakePending = true;
+  function processQueues(): void {
+    isRunPending = true;
     if (!isRunning) void runUntilIdle();
   }
 
-  function resume(): void {
+  function retryAndProcessQueues(): void {
     failedDownloadIds.clear();
-    wake();
+    processQueues();
   }
 
   return {
     setConnection(newConnection) {
       connection = newConnection;
-      resume();
+      retryAndProcessQueues();
     },
-    wake,
-    resume,
+    processQueues,
+    retryAndProcessQueues,
   };
 }

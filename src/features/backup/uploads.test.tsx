@@ -167,7 +167,7 @@ describe('failures', () => {
     expect(screen.getByText('1 photo couldn’t be backed up.')).toBeOnTheScreen();
   });
 
-  test('the attempt count survives a restart', async () => {
+  test('the attempt count persists after a restart', async () => {
     const device = await createBackupDevice([buildPhoto()], { settings: { backup: 'error' } });
     await launchApp(device, BAKE_URL);
     await advanceTime(5_000);

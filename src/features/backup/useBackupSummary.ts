@@ -55,7 +55,7 @@ export function useBackupSummary(bakeId: string | null): BackupSummary | null {
   const progress = useDatabaseQuery(['backup', 'progress', bakeId], (database) =>
     readBackupProgress(database, bakeId),
   ).data;
-  // A write in the 'journal' scope also wakes the backup worker.
+  // A write in the 'journal' scope also starts the backup worker.
   const retryMutation = useDatabaseMutation('journal', (database) =>
     requeueFailedUploads(database, bakeId),
   );

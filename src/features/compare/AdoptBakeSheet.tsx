@@ -15,8 +15,8 @@ import { Button } from '@/ui/Button';
 import { RowCard } from '@/ui/Card';
 import { Sheet } from '@/ui/Sheet';
 
-import { displayRow } from './rowDisplay';
-import { TableHeader, ValueRow } from './TableRows';
+import { buildRowDisplay } from './rowDisplay';
+import { ComparedValueRow, TableHeader } from './TableRows';
 
 export function compareRecipes(current: Recipe, adopted: Recipe): BakeComparison {
   return compareBakes(
@@ -49,7 +49,7 @@ export function AdoptBakeSheet({ adoptedRecipe, ...props }: AdoptBakeSheetProps)
   const ingredientCount = adoptedRecipe.ingredients.length;
   const isUsable = ingredientCount > 0 && ingredientCount <= MAX_INGREDIENT_COUNT;
 
-  function confirm(): void {
+  function updateRecipe(): void {
     mutation.mutate(undefined, {
       onSuccess: () => {
         showNotice({ message: t('compare.replay.updated') });
@@ -67,7 +67,11 @@ export function AdoptBakeSheet({ adoptedRecipe, ...props }: AdoptBakeSheetProps)
           .filter((row) => row.kind !== 'modification')
           .filter((row) => row.status !== 'unchanged')
           .map((row) => (
-            <ValueRow key={row.key} row={displayRow(row, batchFactor, formatter)} labels={labels} />
+            <ComparedValueRow
+              key={row.key}
+              row={buildRowDisplay(row, batchFactor, formatter)}
+              labels={labels}
+            />
           ))}
       </RowCard>
       {props.hasModificationTexts && <Banner message={t('compare.replay.textsStay')} />}
@@ -81,7 +85,7 @@ export function AdoptBakeSheet({ adoptedRecipe, ...props }: AdoptBakeSheetProps)
         label={t('compare.replay.confirm')}
         isDisabled={!isUsable}
         isBusy={mutation.isPending}
-        onPress={confirm}
+        onPress={updateRecipe}
       />
     </Sheet>
   );

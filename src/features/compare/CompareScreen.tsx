@@ -25,7 +25,7 @@ export const CompareScreen = memo(function CompareScreen(): ReactNode {
     { keepsPreviousData: true },
   );
 
-  // With the recipe in the route, the screen can carry on if the bake that opened it is deleted.
+  // With the recipe in the route, the screen stays usable if the bake that opened it is deleted.
   const loadedRecipeId = query.data && 'recipe' in query.data ? query.data.recipe.id : undefined;
   useEffect(() => {
     if (loadedRecipeId && !recipeId) router.setParams({ recipeId: loadedRecipeId });

@@ -11,9 +11,9 @@ import { RowText } from '@/ui/RowText';
 
 import { describeBatch } from './changeText';
 import { Highlight } from './Highlight';
-import { displayHydration, displayRow } from './rowDisplay';
+import { buildHydrationDisplay, buildRowDisplay } from './rowDisplay';
 import type { TableProps } from './sides';
-import { DisclosureRow, TableHeader, ValueRow } from './TableRows';
+import { ComparedValueRow, DisclosureRow, TableHeader } from './TableRows';
 
 export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
   const formatter = useFormatter();
@@ -29,15 +29,17 @@ export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
   const title = t('compare.table.ingredients');
 
   function renderRow(row: IngredientRow, index: number): ReactNode {
-    const display = displayRow(row, batchFactor, formatter);
-    return <ValueRow key={row.key} row={display} labels={labels} index={index} />;
+    const display = buildRowDisplay(row, batchFactor, formatter);
+    return <ComparedValueRow key={row.key} row={display} labels={labels} index={index} />;
   }
 
   return (
     <RowCard>
       <TableHeader title={title} labels={hasVisibleValues ? labels : undefined} />
       {rows.filter(isChange).map(renderRow)}
-      {hydration && <ValueRow row={displayHydration(hydration, formatter)} labels={labels} />}
+      {hydration && (
+        <ComparedValueRow row={buildHydrationDisplay(hydration, formatter)} labels={labels} />
+      )}
       {batchFactor !== 1 && (
         <BatchRow title={describeBatch(batchFactor, formatter)} scaledCount={scaledRows.length} />
       )}

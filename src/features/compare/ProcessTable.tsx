@@ -5,10 +5,10 @@ import { isChange, type BakePair, type BakeValues, type MeasuredRow } from '@/li
 import { useFormatter } from '@/state/appContext';
 import { RowCard } from '@/ui/Card';
 
-import { displayRow } from './rowDisplay';
+import { buildRowDisplay } from './rowDisplay';
 import type { TableProps } from './sides';
 import { StageTimeline } from './StageTimeline';
-import { DisclosureRow, TableHeader, ValueRow } from './TableRows';
+import { ComparedValueRow, DisclosureRow, TableHeader } from './TableRows';
 
 /** The oven temperature and the stages. */
 export function ProcessTable(props: TableProps & { values: BakePair<BakeValues> }): ReactNode {
@@ -24,8 +24,8 @@ export function ProcessTable(props: TableProps & { values: BakePair<BakeValues> 
   const title = stageRows.length > 0 ? t('compare.table.process') : t('compare.table.oven');
 
   function renderRow(row: MeasuredRow, index: number): ReactNode {
-    const display = displayRow(row, comparison.batchFactor, formatter);
-    return <ValueRow key={row.key} row={display} labels={labels} index={index + 1} />;
+    const display = buildRowDisplay(row, comparison.batchFactor, formatter);
+    return <ComparedValueRow key={row.key} row={display} labels={labels} index={index + 1} />;
   }
 
   return (

@@ -22,7 +22,7 @@ function showSavedRecipe(): void {
   router.setParams({ sourceBakeId: undefined });
 }
 
-/** Tops Recipe detail while it shows a past bake's values in place of the recipe's. */
+/** Shown while Recipe detail has a past bake's values in place of the recipe's. */
 export function ReplayBanner(props: { recipe: Recipe; sourceBake: Bake }): ReactNode {
   const { recipe, sourceBake } = props;
   const { formatDay } = useFormatter();

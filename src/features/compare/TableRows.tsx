@@ -45,13 +45,13 @@ export function TableHeader({ title, labels }: { title: string; labels?: SideLab
   );
 }
 
-interface ValueRowProps {
+interface ComparedValueRowProps {
   row: RowDisplay;
   labels: SideLabels;
   index?: number;
 }
 
-export function ValueRow({ row, labels, index = 0 }: ValueRowProps): ReactNode {
+export function ComparedValueRow({ row, labels, index = 0 }: ComparedValueRowProps): ReactNode {
   const isHighlighted = row.status !== 'unchanged' && row.status !== 'scaled';
   const hasLongName = row.name.length > MAX_INLINE_NAME_LENGTH;
   const name = (

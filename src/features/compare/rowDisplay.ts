@@ -31,7 +31,7 @@ export interface RowDisplay {
   difference: Difference | null;
 }
 
-export function displayRow(
+export function buildRowDisplay(
   row: MeasuredRow,
   batchFactor: number,
   formatter: Formatter,
@@ -64,7 +64,7 @@ function buildDifference(row: MeasuredRow, batchFactor: number, formatter: Forma
   };
 }
 
-export function displayHydration(
+export function buildHydrationDisplay(
   hydration: NonNullable<BakeComparison['hydration']>,
   formatter: Formatter,
 ): RowDisplay {
@@ -86,7 +86,7 @@ export function displayHydration(
 
 /** "Water: Best 350 g (70.0%), Latest 380 g (76.0%), +30 g." */
 export function buildSpokenRow(row: RowDisplay, labels: SideLabels): string {
-  function speakCell({ value, percent }: Cell): string {
+  function buildSpokenCell({ value, percent }: Cell): string {
     if (value === null) return t('compare.table.absentSpoken');
     return percent === null ? value : t('compare.table.spokenPercent', { value, percent });
   }
@@ -94,9 +94,9 @@ export function buildSpokenRow(row: RowDisplay, labels: SideLabels): string {
   return t('compare.table.spokenRow', {
     name: row.name,
     baselineRole: labels.baseline,
-    baseline: speakCell(row.cells.baseline),
+    baseline: buildSpokenCell(row.cells.baseline),
     targetRole: labels.target,
-    target: speakCell(row.cells.target),
+    target: buildSpokenCell(row.cells.target),
     result: row.difference?.label ?? t(`compare.table.${steadyResult}`),
   });
 }

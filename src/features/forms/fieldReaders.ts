@@ -9,7 +9,7 @@ import {
 import { roundTo } from '@/lib/numbers';
 import {
   DEGREE_SUFFIXES,
-  parseDuration,
+  parseHoursAndMinutes,
   parseQuantity,
   type DecimalSeparator,
   type DurationText,
@@ -64,7 +64,7 @@ export function readMinutes(
   range: NumberRange,
   separator: DecimalSeparator,
 ): FieldResult<number> {
-  const minutes = parseDuration(duration, separator);
+  const minutes = parseHoursAndMinutes(duration, separator);
   if (minutes === null) return { error: t('common.field.durationUnreadable') };
   if (!isInRange(minutes, range)) {
     return { error: t('common.field.durationRange', { min: range.min, maxHours: range.max / 60 }) };

@@ -1,7 +1,7 @@
 import { buildBake, buildRecipe } from '@dev/sample/builders';
 import { rateAndSaveBake, readStoredBake } from '@test/bakeEditor';
 import { enterText, flushUpdates, press, renderApp, restartApp } from '@test/renderApp';
-import { leaveAppFor } from '@test/timers';
+import { suspendAppForMinutes } from '@test/timers';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
@@ -22,7 +22,7 @@ describe('the alert of a last-stage timer', () => {
   }
 
   test('does not offer to log a bake over an editor', async () => {
-    await leaveAppFor(await startLastStageAndEditRecipe(), 45);
+    await suspendAppForMinutes(await startLastStageAndEditRecipe(), 45);
 
     expect(screen.getByRole('button', { name: 'Dismiss timer' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Log/ })).not.toBeOnTheScreen();
@@ -31,7 +31,7 @@ describe('the alert of a last-stage timer', () => {
   test('offers to log a bake once the editor has closed', async () => {
     const device = await startLastStageAndEditRecipe();
     await press('Close');
-    await leaveAppFor(device, 45);
+    await suspendAppForMinutes(device, 45);
 
     await press('Log a bake');
 

@@ -111,7 +111,7 @@ export function useEditorSession<Values extends FieldValues, Output>(
     void form.handleSubmit(save, () => showNotice({ message: t('common.editor.fixErrors') }))();
   }
 
-  function discard(action: NavigationAction): void {
+  function discardAndLeave(action: NavigationAction): void {
     phaseRef.current = 'closed';
     setBlockedAction(null);
     // A draft that could not be deleted is offered again the next time the editor opens.
@@ -127,7 +127,7 @@ export function useEditorSession<Values extends FieldValues, Output>(
         {
           label: t('common.editor.discard'),
           variant: 'danger',
-          onPress: () => discard(blockedAction),
+          onPress: () => discardAndLeave(blockedAction),
         },
       ]}
       cancelLabel={t('common.editor.keepEditing')}

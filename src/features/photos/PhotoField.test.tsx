@@ -44,7 +44,7 @@ describe('permissions', () => {
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 
-  test('the message goes once permission has been given', async () => {
+  test('the message disappears once permission is granted', async () => {
     const device = await openEditor({ library: 'denied' });
     await press(LIBRARY_BUTTON);
     device.settings.library = 'granted';

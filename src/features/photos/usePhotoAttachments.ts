@@ -28,7 +28,7 @@ export interface PhotoAttachments {
   deleteUnsavedFiles: () => void;
 }
 
-/** Adds photos to a bake form and removes them, keeping their files in step. */
+/** Adds photos to a bake form and removes them, keeping their files in sync. */
 export function usePhotoAttachments(options: PhotoAttachmentOptions): PhotoAttachments {
   const { storedPhotos, getPhotos, setPhotos, isDraftRestored } = options;
   const database = useDatabase();

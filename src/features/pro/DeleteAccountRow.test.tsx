@@ -26,7 +26,7 @@ test('cancelling deletes nothing', async () => {
   expect(deleteServerAccount).not.toHaveBeenCalled();
 });
 
-test('deleting forgets the account and keeps Pro', async () => {
+test('deleting clears the stored account and keeps Pro', async () => {
   const device = await renderApp('/profile', { isPro: true });
   await deleteAccount();
   await restartApp(device, '/profile');

@@ -11,7 +11,7 @@ import { useIsOnline } from '@/state/useIsOnline';
 import { applyServerEntitlement, refreshEntitlement, registerPurchase } from './entitlementActions';
 import { useEndSession } from './useEndSession';
 
-/** Keeps the stored entitlement in step with the server. With no purchase, it sends nothing. */
+/** Keeps the stored entitlement in sync with the server. With no purchase, it sends nothing. */
 export function EntitlementSync(): null {
   const { secureStore } = useServices();
   const isOnline = useIsOnline();

@@ -5,7 +5,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { unavailableBilling } from '@/services/billing';
 
-const neverSettle = () => new Promise<never>(() => undefined);
+const createPendingPromise = () => new Promise<never>(() => undefined);
 
 describe('the offer', () => {
   test.each([
@@ -33,7 +33,7 @@ describe('the offer', () => {
 
   test('waits for the price', async () => {
     const device = await createTestDevice();
-    device.services.billing.getOffer = neverSettle;
+    device.services.billing.getOffer = createPendingPromise;
     await launchApp(device, '/upgrade');
     expect(screen.getByRole('button', { name: 'Getting the price' })).toBeDisabled();
   });
@@ -80,7 +80,7 @@ describe('the payment sheet', () => {
 
   test('waits for the store', async () => {
     const device = await renderApp('/upgrade');
-    device.services.billing.purchase = neverSettle;
+    device.services.billing.purchase = createPendingPromise;
     await buyPro();
     expect(screen.getByRole('button', { name: 'Waiting for the store' })).toBeDisabled();
   });
@@ -149,7 +149,7 @@ describe('after a purchase', () => {
     expect(screen).toHavePathname('/');
   });
 
-  test('Pro survives a restart with the server down', async () => {
+  test('Pro persists after a restart with the server down', async () => {
     const device = await renderApp('/upgrade', { settings: { account: 'unreachable' } });
     await buyPro();
     await restartApp(device, '/advisor');

@@ -37,7 +37,7 @@ export function applyServerEntitlement(services: Services, answer: Entitlement):
   return saveEntitlement(services.secureStore, answer);
 }
 
-/** Rejects when the server has given no verdict, in which case the purchase stays pending. */
+/** Rejects when the server neither accepts nor refuses the purchase, which stays pending. */
 export async function registerPurchase(
   services: Services,
   purchase: PendingPurchase,

@@ -4,7 +4,7 @@ import { useServices } from '@/state/appContext';
 import { saveEntitlement, useEntitlementStore } from '@/state/entitlement';
 import { useDatabaseMutation } from '@/state/queries';
 
-/** The returned function forgets the server account and keeps the tier: the purchase still stands. */
+/** The returned function clears the server account and keeps the tier: the purchase is valid. */
 export function useEndSession(): (cause: SessionEndCause) => Promise<void> {
   const { accountClient, secureStore } = useServices();
   const backupReset = useDatabaseMutation('backup', (database) =>

@@ -87,7 +87,7 @@ test('photo files that cannot be deleted are reported', async () => {
 describe('with a backed-up photo', () => {
   const SERVER_DELETION_TIMEOUT_MS = 60_000;
 
-  async function reachBackupQuestion() {
+  async function openBackupDialog() {
     const device = await renderApp('/profile', { ...journal, isPro: true });
     await confirmDeletion();
     await screen.findByText(/^1 photo is backed up on the server/);
@@ -102,7 +102,7 @@ describe('with a backed-up photo', () => {
   });
 
   test('cancelling the second question deletes nothing', async () => {
-    const { database } = await reachBackupQuestion();
+    const { database } = await openBackupDialog();
     await press('Cancel');
     expect(await countRecords(database)).toEqual({ recipes: 1, bakes: 1 });
   });
@@ -111,7 +111,7 @@ describe('with a backed-up photo', () => {
     ['Keep the backups', 1],
     ['Delete backups too', 0],
   ])('"%s" leaves %i on the server', async (label, fileCount) => {
-    const { services } = await reachBackupQuestion();
+    const { services } = await openBackupDialog();
     await press(label);
     expect(screen.getByText('All data deleted.')).toBeOnTheScreen();
     await advanceTime(SERVER_DELETION_TIMEOUT_MS);

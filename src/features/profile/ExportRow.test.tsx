@@ -22,7 +22,7 @@ test('a file within the import limit is shared with no question', async () => {
   expect(fileExchange.sharedFile).not.toBeNull();
 });
 
-test('a file over the import limit waits behind a warning', async () => {
+test('a file over the import limit shows a warning before it is shared', async () => {
   const fileExchange = await exportRecipe(LONG_NOTES);
   expect(screen.getByText('This export is too large to import')).toBeOnTheScreen();
   expect(fileExchange.sharedFile).toBeNull();

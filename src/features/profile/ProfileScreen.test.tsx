@@ -8,7 +8,7 @@ const recipe = buildRecipe();
 const bake = buildBake(recipe);
 
 describe('preferences', () => {
-  test('the theme survives a restart', async () => {
+  test('the theme persists after a restart', async () => {
     const device = await renderApp('/profile');
     await press('Dark', 'radio');
     await restartApp(device, '/profile');
@@ -20,7 +20,7 @@ describe('preferences', () => {
     expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
   });
 
-  test('the temperature unit survives a restart', async () => {
+  test('the temperature unit persists after a restart', async () => {
     const device = await renderApp('/profile');
     await press('°F', 'radio');
     await restartApp(device, '/profile');

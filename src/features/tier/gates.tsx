@@ -9,7 +9,7 @@ import { QueryPage } from '@/ui/QueryPage';
 
 import { buildUpgradeHref } from './upgradeRoute';
 
-/** Wraps the screen at /<kind>/new, so that every way in, a link too, meets the free limit. */
+/** Wraps the screen at /<kind>/new, so that the free limit also applies to a deep link. */
 export function CreationGate(props: { kind: RecordKind; children: ReactNode }): ReactNode {
   const { kind, children } = props;
   // The 'editor' scope is never reloaded, so the decision holds while the form is open.

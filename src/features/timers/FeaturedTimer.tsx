@@ -18,7 +18,7 @@ import { TimerControls, type TimerProps } from './TimerControls';
 import { describeNextStage, describePosition } from './timerText';
 import { useNextStep } from './useNextStep';
 
-/** The filled card of the timer that needs the baker first. */
+/** The filled card of the first timer in the list. */
 export function FeaturedTimer({ timer, actions }: TimerProps): ReactNode {
   const statusText = useStatusText(timer);
   const nextStep = useNextStep(timer, actions);

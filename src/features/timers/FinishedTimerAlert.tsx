@@ -59,7 +59,8 @@ export function FinishedTimerAlert({
     if (nextStep && !(nextStep.opensEditor && isEditorOpen)) return nextStep;
     return {
       label: t('timers.finished.dismiss'),
-      onPress: () => actions.remove(timers, t('timers.dismissed', { label: firstTimer.label })),
+      onPress: () =>
+        actions.removeTimers(timers, t('timers.dismissed', { label: firstTimer.label })),
     };
   }
 

@@ -1,7 +1,7 @@
 import { buildBake, buildRecipe, buildStage } from '@dev/sample/builders';
 import { press, renderApp, restartApp } from '@test/renderApp';
 import type { TestDevice } from '@test/testDevice';
-import { leaveAppFor, listNotifications, pressTimerButton } from '@test/timers';
+import { suspendAppForMinutes, listNotifications, pressTimerButton } from '@test/timers';
 import { screen } from 'expo-router/testing-library';
 
 import { writeRecipes } from '@/db/recipes';
@@ -26,7 +26,7 @@ function startStage(name: string) {
 
 async function finishStage(device: TestDevice, name: string) {
   await startStage(name);
-  await leaveAppFor(device, 120);
+  await suspendAppForMinutes(device, 120);
   await press('Not now');
 }
 
@@ -47,9 +47,9 @@ describe('a stage button', () => {
     await startStage('Bake');
 
     await pressTimerButton(/^Pause stage timer: Bake/);
-    await leaveAppFor(device, 20);
+    await suspendAppForMinutes(device, 20);
     await press(/^Resume stage timer: Bake/);
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
 
     expect(screen.getByRole('timer')).toHaveTextContent('40:00');
   });
@@ -73,7 +73,7 @@ describe('a stage button', () => {
     await restartApp(device, '/timers');
     expect(screen.getByRole('timer')).toHaveTextContent('1:00');
 
-    await leaveAppFor(device, 1);
+    await suspendAppForMinutes(device, 1);
     expect(screen.getByRole('timer')).toHaveTextContent('Done');
   });
 });
@@ -205,7 +205,7 @@ describe('the next step', () => {
     await startStage('Mix');
     await startStage('Proof');
 
-    await leaveAppFor(device, 10);
+    await suspendAppForMinutes(device, 10);
 
     expect(screen.getByText('Time’s up: Mix')).toBeOnTheScreen();
     expect(screen.queryByText('Start Proof · 60 min')).not.toBeOnTheScreen();
@@ -244,7 +244,7 @@ describe('a deleted recipe', () => {
     await startStage(stageName);
     await device.database.query('DELETE FROM recipes');
     await restartApp(device, '/timers');
-    await leaveAppFor(device, 60);
+    await suspendAppForMinutes(device, 60);
   }
 
   test('leaves a timer that finishes and offers its next stage', async () => {

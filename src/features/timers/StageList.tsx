@@ -51,7 +51,7 @@ export function StageList({
   function startStage(stage: Stage, stageIndex: number): void {
     // A later stage continues the same bake, even if the recipe was reopened without its scale.
     const isContinuation = furthestTimer && stageIndex > furthestTimer.position.stageIndex;
-    void actions.start({
+    void actions.startTimer({
       label: stage.name,
       minutes: stage.minutes,
       position: {
@@ -97,7 +97,7 @@ export function StageList({
               variant="quiet"
               icon={RotateCcw}
               label={t('timers.stages.startOver')}
-              onPress={() => actions.remove(recipeTimers, t('timers.stages.startedOver'))}
+              onPress={() => actions.removeTimers(recipeTimers, t('timers.stages.startedOver'))}
             />
           </View>
         )}

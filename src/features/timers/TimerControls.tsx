@@ -25,7 +25,7 @@ export function TimerControls({ timer, actions }: TimerProps): ReactNode {
       <IconButton
         icon={Check}
         label={t('timers.dismiss', { label })}
-        onPress={() => actions.remove([timer], t('timers.dismissed', { label }))}
+        onPress={() => actions.removeTimers([timer], t('timers.dismissed', { label }))}
         style={styles.button}
       />
     );
@@ -41,7 +41,7 @@ export function TimerControls({ timer, actions }: TimerProps): ReactNode {
       <IconButton
         icon={X}
         label={t('timers.cancel', { label })}
-        onPress={() => actions.remove([timer], t('timers.cancelled', { label }))}
+        onPress={() => actions.removeTimers([timer], t('timers.cancelled', { label }))}
         style={styles.button}
       />
     </View>

@@ -2,7 +2,7 @@ import { buildRecipe } from '@dev/sample/builders';
 import { advanceTime, flushUpdates, press, renderApp, restartApp } from '@test/renderApp';
 import { isWriteStatement } from '@test/sqlConnection';
 import type { TestDeviceOptions } from '@test/testDevice';
-import { leaveAppFor, startQuickTimer } from '@test/timers';
+import { suspendAppForMinutes, startQuickTimer } from '@test/timers';
 import * as Haptics from 'expo-haptics';
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
@@ -49,7 +49,7 @@ describe('the in-app alert', () => {
     const recipe = buildRecipe();
     const device = await renderApp(`/recipes/${recipe.id}`, { recipes: [recipe] });
     await press(/^Start stage timer: Proof/);
-    await leaveAppFor(device, 60);
+    await suspendAppForMinutes(device, 60);
     expect(screen.getByText('Country Loaf is ready for the next stage: Bake.')).toBeOnTheScreen();
 
     await press('Start Bake · 45 min');
@@ -61,7 +61,7 @@ describe('the in-app alert', () => {
     const device = await renderApp('/timers');
     await startQuickTimer(5);
 
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
 
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(ALERT_TITLE);
@@ -78,7 +78,7 @@ describe('the in-app alert', () => {
 
   test('does not return after "Not now", and the timer stays done', async () => {
     const device = await startTimersAndOpenLog([5]);
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
 
     await press('Not now');
     await restartApp(device);
@@ -89,7 +89,7 @@ describe('the in-app alert', () => {
 
   test('can dismiss the timer', async () => {
     const device = await startTimersAndOpenLog([5]);
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
 
     await press('Dismiss timer');
 
@@ -99,7 +99,7 @@ describe('the in-app alert', () => {
   test('closes when the database cannot be written', async () => {
     const device = await startTimersAndOpenLog([5]);
     device.connection.failStatements(isWriteStatement);
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
     expect(screen.getByText(ALERT_TITLE)).toBeOnTheScreen();
 
     await press('Not now');
@@ -110,7 +110,7 @@ describe('the in-app alert', () => {
   test('combines several finished timers', async () => {
     const device = await startTimersAndOpenLog([5, 10]);
 
-    await leaveAppFor(device, 10);
+    await suspendAppForMinutes(device, 10);
 
     expect(screen.getByText('2 timers are done')).toBeOnTheScreen();
   });

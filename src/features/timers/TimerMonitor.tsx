@@ -32,7 +32,7 @@ export function TimerMonitor(): ReactNode {
   function acknowledgeTimers(): void {
     const timerIds = unseenTimers.map((timer) => timer.id);
     setAcknowledgedIds((previousIds) => [...previousIds, ...timerIds]);
-    void actions.acknowledge(timerIds);
+    void actions.acknowledgeTimers(timerIds);
   }
 
   return (

@@ -3,7 +3,12 @@ import { runInThisContext } from 'node:vm';
 import { advanceTime, enterText, launchApp, press, renderApp, restartApp } from '@test/renderApp';
 import { isWriteStatement } from '@test/sqlConnection';
 import { createTestDevice } from '@test/testDevice';
-import { leaveAppFor, listNotifications, pressTimerButton, startQuickTimer } from '@test/timers';
+import {
+  suspendAppForMinutes,
+  listNotifications,
+  pressTimerButton,
+  startQuickTimer,
+} from '@test/timers';
 import { screen } from 'expo-router/testing-library';
 
 import { MS_PER_MINUTE } from '@/lib/timer';
@@ -60,7 +65,7 @@ describe('time left', () => {
     const device = await renderApp('/timers');
     await startQuickTimer(10);
 
-    await leaveAppFor(device, 4);
+    await suspendAppForMinutes(device, 4);
 
     expect(listCountdowns()).toEqual(['6:00']);
   });
@@ -89,7 +94,7 @@ describe('time left', () => {
     const device = await renderApp('/timers');
     await startCustomTimer({ hours: '13' });
 
-    await leaveAppFor(device, 12.5 * 60);
+    await suspendAppForMinutes(device, 12.5 * 60);
 
     expect(screen.getByText('Done at 1:00 AM')).toBeOnTheScreen();
   });
@@ -110,7 +115,7 @@ describe('a time-zone change', () => {
     expect(screen.getByText('Done at 12:30 PM')).toBeOnTheScreen();
 
     env.TZ = 'America/Denver';
-    await leaveAppFor(device, 10);
+    await suspendAppForMinutes(device, 10);
 
     expect(screen.getByText('Done at 8:30 PM')).toBeOnTheScreen();
     expect(listCountdowns()).toEqual(['20:00']);
@@ -121,7 +126,7 @@ describe('pause and cancel', () => {
   test('a paused timer keeps its time through a restart', async () => {
     const device = await renderApp('/timers');
     await startQuickTimer(10);
-    await leaveAppFor(device, 3);
+    await suspendAppForMinutes(device, 3);
     await press('Pause 10 min timer');
 
     device.services.clock.advance(60 * MS_PER_MINUTE);
@@ -134,7 +139,7 @@ describe('pause and cancel', () => {
   test('Undo brings back a cancelled timer with no time lost', async () => {
     const device = await renderApp('/timers');
     await startQuickTimer(30);
-    await leaveAppFor(device, 12);
+    await suspendAppForMinutes(device, 12);
     await press('Cancel 30 min timer');
     expect(listCountdowns()).toEqual([]);
 
@@ -147,7 +152,7 @@ describe('pause and cancel', () => {
   test('a done timer stays until it is dismissed', async () => {
     const device = await renderApp('/timers');
     await startQuickTimer(5);
-    await leaveAppFor(device, 24 * 60);
+    await suspendAppForMinutes(device, 24 * 60);
     expect(screen.getByText('Finished yesterday at 12:05 PM')).toBeOnTheScreen();
 
     await press('Dismiss 5 min timer');
@@ -196,7 +201,7 @@ describe('the limit', () => {
   test('done timers do not count', async () => {
     const device = await renderApp('/timers');
     await startTenTimers();
-    await leaveAppFor(device, 10);
+    await suspendAppForMinutes(device, 10);
 
     await startQuickTimer(5);
 

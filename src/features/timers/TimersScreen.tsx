@@ -64,7 +64,7 @@ function TimersBody({ timers, tappedTimerId }: TimersBodyProps): ReactNode {
       {otherTimers.map((timer) => (
         <CompactTimer key={timer.id} timer={timer} actions={actions} />
       ))}
-      <QuickTimers onStart={actions.start} />
+      <QuickTimers onStart={actions.startTimer} />
       <Button
         variant="secondary"
         icon={Plus}
@@ -72,7 +72,7 @@ function TimersBody({ timers, tappedTimerId }: TimersBodyProps): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <CustomTimerSheet onStart={actions.start} onClose={() => setIsSheetOpen(false)} />
+        <CustomTimerSheet onStart={actions.startTimer} onClose={() => setIsSheetOpen(false)} />
       )}
     </PageBody>
   );

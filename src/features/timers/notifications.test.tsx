@@ -2,7 +2,12 @@ import { buildRecipe } from '@dev/sample/builders';
 import { enterText, flushUpdates, launchApp, press, renderApp, restartApp } from '@test/renderApp';
 import { isWriteStatement } from '@test/sqlConnection';
 import type { TestDevice } from '@test/testDevice';
-import { leaveAppFor, listNotifications, pressTimerButton, startQuickTimer } from '@test/timers';
+import {
+  suspendAppForMinutes,
+  listNotifications,
+  pressTimerButton,
+  startQuickTimer,
+} from '@test/timers';
 import { act, screen } from 'expo-router/testing-library';
 
 import { MS_PER_MINUTE } from '@/lib/timer';
@@ -36,9 +41,9 @@ describe('scheduling', () => {
   test('Resume schedules the notification for the time that is left', async () => {
     const device = await renderApp('/timers');
     await startQuickTimer(10);
-    await leaveAppFor(device, 4);
+    await suspendAppForMinutes(device, 4);
     await pressTimerButton('Pause 10 min timer');
-    await leaveAppFor(device, 30);
+    await suspendAppForMinutes(device, 30);
 
     await press('Resume 10 min timer');
 
@@ -75,7 +80,7 @@ describe('reconciliation', () => {
     const orphan = { id: 'orphan', title: 'Proof', body: '', deliverAt: Infinity };
     await device.services.notificationScheduler.schedule(orphan);
 
-    await leaveAppFor(device, 1);
+    await suspendAppForMinutes(device, 1);
 
     expect(listNotifications(device)).toEqual([]);
   });
@@ -182,7 +187,7 @@ describe('permission', () => {
     await startQuickTimer(5);
 
     device.settings.notifications = 'granted';
-    await leaveAppFor(device, 1);
+    await suspendAppForMinutes(device, 1);
 
     expect(listNotifications(device)).toHaveLength(1);
     expect(screen.queryByText(DENIED_MESSAGE)).not.toBeOnTheScreen();
@@ -194,7 +199,7 @@ describe('a tap on a notification', () => {
     const recipe = buildRecipe();
     const device = await renderApp(`/recipes/${recipe.id}`, { recipes: [recipe] });
     await press(/^Start stage timer: Proof/);
-    await leaveAppFor(device, 60);
+    await suspendAppForMinutes(device, 60);
 
     await tapNotification(device, 'Proof');
 
@@ -210,7 +215,7 @@ describe('a tap on a notification', () => {
     await startQuickTimer(5);
     await restartApp(device, '/bakes/new');
     await enterText('Notes', 'Tight crumb');
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
 
     await tapNotification(device, '5 min timer');
     await press('Keep editing');
@@ -223,7 +228,7 @@ describe('a tap on a notification', () => {
     const device = await renderApp('/timers');
     await startQuickTimer(5);
     await press('Log', 'tab');
-    await leaveAppFor(device, 5);
+    await suspendAppForMinutes(device, 5);
 
     await tapNotification(device, '5 min timer');
 
@@ -234,7 +239,7 @@ describe('a tap on a notification', () => {
     const device = await renderApp('/timers');
     await startQuickTimer(5);
     await startQuickTimer(10);
-    await leaveAppFor(device, 10);
+    await suspendAppForMinutes(device, 10);
 
     await tapNotification(device, '10 min timer');
 

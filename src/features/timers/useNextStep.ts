@@ -47,6 +47,6 @@ export function useNextStep(timer: Timer | undefined, actions: TimerActions): Ne
       name: nextStage.label,
       duration: formatter.formatDuration(nextStage.minutes),
     }),
-    onPress: () => void actions.start(nextStage),
+    onPress: () => void actions.startTimer(nextStage),
   };
 }

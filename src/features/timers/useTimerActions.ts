@@ -24,11 +24,11 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface TimerActions {
   /** Resolves to false when no timer was stored. */
-  start(request: TimerRequest): Promise<boolean>;
+  startTimer(request: TimerRequest): Promise<boolean>;
   togglePause(timer: Timer): Promise<void>;
   /** Shows `message` with an Undo button. */
-  remove(timers: Timer[], message: string): Promise<void>;
-  acknowledge(timerIds: string[]): Promise<void>;
+  removeTimers(timers: Timer[], message: string): Promise<void>;
+  acknowledgeTimers(timerIds: string[]): Promise<void>;
 }
 
 class TimerLimitError extends Error {}
@@ -45,7 +45,7 @@ export function useTimerActions(): TimerActions {
     if (status === 'failed') showNotice({ message: t('timers.alerts.notScheduled') });
   }
 
-  async function start(request: TimerRequest): Promise<boolean> {
+  async function startTimer(request: TimerRequest): Promise<boolean> {
     if (!acceptTap(request.label)) return false;
     const newTimer = createTimer(request, clock.getNow());
     const isStored = await updateTimers((timers) => addTimer(timers, newTimer));
@@ -63,12 +63,12 @@ export function useTimerActions(): TimerActions {
     if (isStored) await (isResuming ? scheduleNotification() : syncNotifications());
   }
 
-  async function restore(removedTimers: Timer[]): Promise<void> {
+  async function undoRemoval(removedTimers: Timer[]): Promise<void> {
     const isStored = await updateTimers((timers) => restoreTimers(timers, removedTimers));
     if (isStored) await syncNotifications();
   }
 
-  async function remove(removedTimers: Timer[], message: string): Promise<void> {
+  async function removeTimers(removedTimers: Timer[], message: string): Promise<void> {
     if (!acceptTap()) return;
     const isStored = await updateTimers((timers) =>
       timers.filter((timer) => !removedTimers.some(({ id }) => id === timer.id)),
@@ -76,12 +76,12 @@ export function useTimerActions(): TimerActions {
     if (!isStored) return;
     showNotice({
       message,
-      action: { label: t('common.undo'), onPress: () => void restore(removedTimers) },
+      action: { label: t('common.undo'), onPress: () => void undoRemoval(removedTimers) },
     });
     await syncNotifications();
   }
 
-  async function acknowledge(timerIds: string[]): Promise<void> {
+  async function acknowledgeTimers(timerIds: string[]): Promise<void> {
     await updateTimers((timers) =>
       timers.map((timer) =>
         timerIds.includes(timer.id) ? { ...timer, isAcknowledged: true } : timer,
@@ -89,7 +89,7 @@ export function useTimerActions(): TimerActions {
     );
   }
 
-  return { start, togglePause, remove, acknowledge };
+  return { startTimer, togglePause, removeTimers, acknowledgeTimers };
 }
 
 /** The returned function stores the result of `update`, or shows why not and resolves to false. */

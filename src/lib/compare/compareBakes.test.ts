@@ -5,16 +5,16 @@ import { compareBakes, listChanges, selectLargestChanges, toBakeValues } from '.
 
 const recipe = buildRecipe();
 
-function compare(baseline, target) {
+function compareBuiltBakes(baseline, target) {
   return compareBakes(toBakeValues(baseline), toBakeValues(target));
 }
 
 function compareFields(baselineFields, targetFields) {
-  return compare(buildBake(recipe, baselineFields), buildBake(recipe, targetFields));
+  return compareBuiltBakes(buildBake(recipe, baselineFields), buildBake(recipe, targetFields));
 }
 
 function compareRecipes(baselineFields, targetFields) {
-  return compare(
+  return compareBuiltBakes(
     buildBake({ ...recipe, ...baselineFields }),
     buildBake({ ...recipe, ...targetFields }),
   );
@@ -50,7 +50,9 @@ describe('ingredients', () => {
       row.name === 'Water' ? { ...row, grams: 370 } : row,
     );
     const modifiedBake = buildBake(recipe, { grams: { Water: 370 } });
-    expect(listChanges(compare(modifiedBake, buildBake({ ...recipe, ingredients })))).toEqual([]);
+    expect(
+      listChanges(compareBuiltBakes(modifiedBake, buildBake({ ...recipe, ingredients }))),
+    ).toEqual([]);
   });
 
   test('renaming a row is no change', () => {
@@ -164,7 +166,7 @@ describe('batch size', () => {
 
   test('1 g typed over a scaled weight is a change, not rounding', () => {
     const doubledRecipe = { ...recipe, ...scaleSetup(buildBake(recipe), 2).snapshot };
-    const comparison = compare(
+    const comparison = compareBuiltBakes(
       buildBake(recipe),
       buildBake(doubledRecipe, { grams: { Salt: 21 } }),
     );
@@ -220,7 +222,7 @@ describe('stages', () => {
   test('a stage that was skipped and then removed from the recipe is no change', () => {
     const skippingBake = buildBake(recipe, { minutes: { Proof: 0 } });
     const laterBake = buildBake({ ...recipe, stages: recipe.stages.slice(1) });
-    expect(listChanges(compare(skippingBake, laterBake))).toEqual([]);
+    expect(listChanges(compareBuiltBakes(skippingBake, laterBake))).toEqual([]);
   });
 
   test('a stage added to the recipe is added', () => {

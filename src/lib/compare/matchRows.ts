@@ -34,7 +34,7 @@ export function matchRows<Row extends NamedRow>(
   return [...targetPairs, ...unmatchedRows.map((baseline) => ({ baseline, target: null }))];
 }
 
-/** Returns the row whose name the pair goes by: the target's, where it has one. */
+/** Returns the row that names the pair: the target's, where it has one. */
 export function getNamingRow<Row>(pair: RowPair<Row>): Row {
   return pair.target ?? (pair.baseline as Row);
 }

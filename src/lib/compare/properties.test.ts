@@ -54,7 +54,7 @@ const bakeArbitrary = fc
   .tuple(recipeArbitrary, fc.array(fc.string({ minLength: 1 }), { maxLength: 3 }))
   .map(([recipe, texts]) => buildBake(recipe, { texts }));
 
-function compare(baseline, target) {
+function compareBuiltBakes(baseline, target) {
   return compareBakes(toBakeValues(baseline), toBakeValues(target));
 }
 
@@ -63,11 +63,11 @@ function listRowStatuses(comparison) {
 }
 
 function shuffleRows(bake) {
-  const shuffle = (rows) => fc.shuffledSubarray(rows, { minLength: rows.length });
+  const buildPermutationArbitrary = (rows) => fc.shuffledSubarray(rows, { minLength: rows.length });
   return fc
     .record({
-      ingredients: shuffle(bake.snapshot.ingredients),
-      stages: shuffle(bake.snapshot.stages),
+      ingredients: buildPermutationArbitrary(bake.snapshot.ingredients),
+      stages: buildPermutationArbitrary(bake.snapshot.stages),
     })
     .map((rows) => ({ ...bake, snapshot: { ...bake.snapshot, ...rows } }));
 }
@@ -75,7 +75,7 @@ function shuffleRows(bake) {
 test('a bake against itself has no change', () => {
   fc.assert(
     fc.property(bakeArbitrary, (bake) => {
-      expect(listChanges(compare(bake, bake))).toEqual([]);
+      expect(listChanges(compareBuiltBakes(bake, bake))).toEqual([]);
     }),
     RUN_OPTIONS,
   );
@@ -87,8 +87,8 @@ test('reordering distinct rows never matters', () => {
   );
   fc.assert(
     fc.property(bakeArbitrary, bakeAndShuffled, (baseline, [target, shuffledTarget]) => {
-      expect(listRowStatuses(compare(baseline, shuffledTarget))).toEqual(
-        listRowStatuses(compare(baseline, target)),
+      expect(listRowStatuses(compareBuiltBakes(baseline, shuffledTarget))).toEqual(
+        listRowStatuses(compareBuiltBakes(baseline, target)),
       );
     }),
     RUN_OPTIONS,
@@ -98,7 +98,9 @@ test('reordering distinct rows never matters', () => {
 test('a bake against its own double is only a batch change', () => {
   fc.assert(
     fc.property(bakeArbitrary, (bake) => {
-      expect(listChanges(compare(bake, scaleSetup(bake, 2)))).toMatchObject([{ kind: 'batch' }]);
+      expect(listChanges(compareBuiltBakes(bake, scaleSetup(bake, 2)))).toMatchObject([
+        { kind: 'batch' },
+      ]);
     }),
     RUN_OPTIONS,
   );
@@ -113,11 +115,11 @@ test('a recipe edit never alters the comparison of two past bakes', async () => 
       await saveBake(database, second);
       await saveRecipe(database, edit);
 
-      const storedComparison = compare(
+      const storedComparison = compareBuiltBakes(
         await findBake(database, first.id),
         await findBake(database, second.id),
       );
-      expect(storedComparison).toEqual(compare(first, second));
+      expect(storedComparison).toEqual(compareBuiltBakes(first, second));
     }),
     { ...RUN_OPTIONS, numRuns: 100 },
   );

@@ -4,18 +4,18 @@ import type { NumberRange } from '../limits';
 import type { FieldFault } from './problems';
 
 /** Each issue's message is a FieldFault, from this function or from `mapIssueToFault`. */
-export function asMessage(fault: FieldFault): { message: FieldFault } {
+export function toIssueMessage(fault: FieldFault): { message: FieldFault } {
   return { message: fault };
 }
 
 export const mapIssueToFault: z.ZodErrorMap = (issue, { data }) => {
-  if (data === undefined) return asMessage('missing');
+  if (data === undefined) return toIssueMessage('missing');
   if (issue.code === 'too_big')
-    return asMessage(issue.type === 'number' ? 'outOfRange' : 'tooLong');
+    return toIssueMessage(issue.type === 'number' ? 'outOfRange' : 'tooLong');
   if (issue.code === 'too_small') {
-    return asMessage(issue.type === 'number' ? 'outOfRange' : 'missing');
+    return toIssueMessage(issue.type === 'number' ? 'outOfRange' : 'missing');
   }
-  return asMessage('invalid');
+  return toIssueMessage('invalid');
 };
 
 export function buildIntegerSchema(range: NumberRange): z.ZodNumber {
@@ -26,13 +26,13 @@ export function checkUniqueIds(items: { id: string }[], context: z.RefinementCtx
   const seenIds = new Set<string>();
   items.forEach(({ id }, index) => {
     if (seenIds.has(id)) {
-      context.addIssue({ code: 'custom', path: [index, 'id'], ...asMessage('duplicateId') });
+      context.addIssue({ code: 'custom', path: [index, 'id'], ...toIssueMessage('duplicateId') });
     }
     seenIds.add(id);
   });
 }
 
-export const idSchema = z.string().uuid(asMessage('invalidId')).toLowerCase();
+export const idSchema = z.string().uuid(toIssueMessage('invalidId')).toLowerCase();
 
 const TIMESTAMP_PATTERN = datetimeRegex({ offset: true });
 
@@ -42,6 +42,6 @@ export const timestampSchema = z.string().transform((text, context) => {
   const isoText = text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
   const time = TIMESTAMP_PATTERN.test(isoText) ? Date.parse(isoText) : NaN;
   if (!Number.isNaN(time)) return new Date(time).toISOString();
-  context.addIssue({ code: 'custom', ...asMessage('invalidTimestamp') });
+  context.addIssue({ code: 'custom', ...toIssueMessage('invalidTimestamp') });
   return z.NEVER;
 });

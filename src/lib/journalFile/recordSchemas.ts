@@ -27,7 +27,7 @@ import {
 } from '../recipe';
 import { TEMP_UNITS, type TempUnit } from '../temperature';
 import {
-  asMessage,
+  toIssueMessage,
   buildIntegerSchema,
   checkUniqueIds,
   idSchema,
@@ -42,7 +42,7 @@ function isValidOvenTemp(degrees: number | null, unit: TempUnit): boolean {
 
 function checkOvenTemp(snapshot: RecipeSnapshot, context: z.RefinementCtx): void {
   if (isValidOvenTemp(snapshot.ovenTemp, snapshot.tempUnit)) return;
-  context.addIssue({ code: 'custom', path: ['ovenTemp'], ...asMessage('outOfRange') });
+  context.addIssue({ code: 'custom', path: ['ovenTemp'], ...toIssueMessage('outOfRange') });
 }
 
 // SQLite's length() stops at a NUL, so its constraints see a name that starts with one as empty.
@@ -172,7 +172,7 @@ export function createBakeSchema(): RecordSchema<Bake> {
     })
     .refine((bake) => isValidOvenTemp(bake.actualOvenTemp, bake.snapshot.tempUnit), {
       path: ['actualOvenTemp'],
-      ...asMessage('outOfRange'),
+      ...toIssueMessage('outOfRange'),
     });
 }
 

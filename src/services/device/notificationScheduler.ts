@@ -46,7 +46,12 @@ async function requestPermission(): Promise<NotificationPermission> {
   return { isGranted: granted, canAskAgain };
 }
 
-async function schedule({ id, title, body, deliverAt }: LocalNotification): Promise<void> {
+async function scheduleNotification({
+  id,
+  title,
+  body,
+  deliverAt,
+}: LocalNotification): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -72,7 +77,7 @@ async function listIds(): Promise<string[]> {
   return requests.map((request) => request.identifier);
 }
 
-async function cancel(id: string): Promise<void> {
+async function cancelNotification(id: string): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(id);
   await Notifications.dismissNotificationAsync(id);
 }
@@ -108,9 +113,9 @@ export function createDeviceNotificationScheduler(): NotificationScheduler {
   return {
     getPermission,
     requestPermission,
-    schedule,
+    schedule: scheduleNotification,
     listIds,
-    cancel,
+    cancel: cancelNotification,
     cancelAll,
     subscribeToTaps,
   };

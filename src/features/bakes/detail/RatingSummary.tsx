@@ -13,7 +13,7 @@ import { Stars } from '@/ui/Stars';
 import { describeRating } from '../ratings';
 import { useIsBestBake } from '../useIsBestBake';
 
-/** The baker's verdict: the rating and the notes. */
+/** The bake's rating and notes. */
 export function RatingSummary({ bake }: { bake: Bake }): ReactNode {
   const isBest = useIsBestBake(bake);
   const ratingWord = describeRating(bake.rating);

@@ -18,7 +18,7 @@ import type { ExtraChange } from './bakeFormValues';
 
 interface AddChangeRowProps {
   ingredients: Ingredient[];
-  /** `focusedField` is the key of `change` whose field takes the keyboard. */
+  /** `focusedField` is the key of `change` whose field receives focus. */
   onAdd: (change: ExtraChange, focusedField: string) => void;
   onLeaveOut: (ingredientIndex: number) => void;
 }

@@ -9,7 +9,7 @@ import { describeSetupChanges } from '@/features/compare/changeText';
 import { t } from '@/i18n';
 import { createUnmodifiedSetup } from '@/lib/bake';
 import type { Formatter } from '@/lib/format';
-import { parseDuration, type DurationText } from '@/lib/quantity';
+import { parseHoursAndMinutes, type DurationText } from '@/lib/quantity';
 import type { RecipeSnapshot } from '@/lib/recipe';
 import { useFormatter } from '@/state/appContext';
 import { Badge } from '@/ui/Badge';
@@ -28,7 +28,7 @@ function summarizeStageChanges(
 ): string | null {
   const changes = snapshot.stages.flatMap((stage, index): [string, number][] => {
     const duration = durations[index];
-    const minutes = duration ? parseDuration(duration, formatter.decimalSeparator) : null;
+    const minutes = duration ? parseHoursAndMinutes(duration, formatter.decimalSeparator) : null;
     return minutes === null || minutes === stage.minutes ? [] : [[stage.id, minutes]];
   });
   if (changes.length === 0) return null;

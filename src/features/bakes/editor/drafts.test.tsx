@@ -23,7 +23,7 @@ async function killAppWhileWriting() {
   return device;
 }
 
-test('a half-written bake and its photo survive the app being killed', async () => {
+test('a half-written bake and its photo persist after the process is killed', async () => {
   const device = await killAppWhileWriting();
   await press('Continue');
   await press('Save bake');
@@ -111,7 +111,7 @@ test('an untouched editor leaves no draft after a cancelled photo picker', async
   expect(screen.queryByText(DRAFT_OFFER)).not.toBeOnTheScreen();
 });
 
-test('choosing a recipe is unsaved input that survives the app being killed', async () => {
+test('choosing a recipe is unsaved input that persists after the process is killed', async () => {
   const device = await renderApp('/bakes/new', { recipes: [recipe] });
   await press(/^Choose a recipe/);
   await press(/^Country Loaf/, 'radio');

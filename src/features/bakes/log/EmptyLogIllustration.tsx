@@ -8,17 +8,17 @@ import { radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { Stars } from '@/ui/Stars';
 
-/** Three rated prints, fanned out. */
+/** Three overlapping cards with ratings, the middle one in front. */
 export function EmptyLogIllustration(): ReactNode {
   return (
     <View aria-hidden style={styles.frame}>
-      <Card style={[styles.print, styles.leftPrint]}>
+      <Card style={[styles.card, styles.leftCard]}>
         <RatedPicture category="cookie" rating={3} />
       </Card>
-      <Card style={[styles.print, styles.rightPrint]}>
+      <Card style={[styles.card, styles.rightCard]}>
         <RatedPicture category="cake" rating={4} />
       </Card>
-      <Card tone="highlight" style={styles.print}>
+      <Card tone="highlight" style={styles.card}>
         <RatedPicture category="bread" rating={5} isHighlighted />
       </Card>
     </View>
@@ -45,8 +45,8 @@ function RatedPicture(props: {
 
 const styles = StyleSheet.create({
   frame: { width: 264, height: 156, alignItems: 'center' },
-  print: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  leftPrint: { position: 'absolute', top: 16, left: 0, transform: [{ rotate: '-9deg' }] },
-  rightPrint: { position: 'absolute', top: 16, right: 0, transform: [{ rotate: '9deg' }] },
+  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  leftCard: { position: 'absolute', top: 16, left: 0, transform: [{ rotate: '-9deg' }] },
+  rightCard: { position: 'absolute', top: 16, right: 0, transform: [{ rotate: '9deg' }] },
   picture: { width: 88, height: 88, borderRadius: radii.field },
 });

@@ -57,7 +57,7 @@ function ScaleForm({ setup, factor, onChange, onClose }: ScaleSheetProps): React
     onClose();
   }
 
-  function submit(): void {
+  function submitFactor(): void {
     if (result.error === undefined) applyFactor(result.value);
     else setIsErrorShown(true);
   }
@@ -72,7 +72,7 @@ function ScaleForm({ setup, factor, onChange, onClose }: ScaleSheetProps): React
         setIsErrorShown(false);
       },
       returnKeyType: 'done',
-      onSubmitEditing: submit,
+      onSubmitEditing: submitFactor,
       style: layout.grow,
     };
   }
@@ -103,7 +103,7 @@ function ScaleForm({ setup, factor, onChange, onClose }: ScaleSheetProps): React
           unit="×"
         />
       </View>
-      <Button label={t('recipes.scale.apply')} onPress={submit} />
+      <Button label={t('recipes.scale.apply')} onPress={submitFactor} />
       <AppText variant="small" color="onSurfaceVariant" align="center">
         {t('recipes.scale.hint')}
       </AppText>

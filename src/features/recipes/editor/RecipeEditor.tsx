@@ -75,7 +75,7 @@ export function RecipeEditor({ recipe, draft, onStartOver }: RecipeEditorProps):
     onDiscarded: () => reloadScope(queryClient, 'journal'),
   });
 
-  function save(): void {
+  function submitRecipe(): void {
     Keyboard.dismiss();
     // Focusing a field scrolls it into view.
     const firstIssue = schema.safeParse(form.getValues()).error?.issues[0];
@@ -98,7 +98,7 @@ export function RecipeEditor({ recipe, draft, onStartOver }: RecipeEditorProps):
         <NotesField form={form} />
       </FormBody>
       <PageFooter>
-        <Button label={t('recipes.editor.save')} onPress={save} />
+        <Button label={t('recipes.editor.save')} onPress={submitRecipe} />
       </PageFooter>
       <FormToolbar />
       {session.discardDialog}

@@ -37,7 +37,7 @@ test('an untouched form leaves no draft', async () => {
   expect(screen.queryByText('Start over')).not.toBeOnTheScreen();
 });
 
-test('an edit survives the app being killed', async () => {
+test('an edit persists after the process is killed', async () => {
   const device = await renderApp(editUrl, { recipes: [recipe] });
   await enterText('Stage 1, minutes', '30');
 

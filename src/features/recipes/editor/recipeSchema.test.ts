@@ -101,7 +101,7 @@ test('blank rows are ignored', () => {
   });
 });
 
-test('errors come in screen order, with paths that count blank rows', () => {
+test('errors are in screen order, with paths that count blank rows', () => {
   const errors = listErrors({
     stages: [buildStageRow('', '')],
     ingredients: [createBlankIngredient(), buildIngredientRow('')],

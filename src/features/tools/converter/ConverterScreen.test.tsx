@@ -54,7 +54,7 @@ describe('ingredients', () => {
     expect(screen.getByRole('button', { name: 'To: cups' })).toBeOnTheScreen();
   });
 
-  test('the ingredient search knows other names', async () => {
+  test('the ingredient search matches alternative names', async () => {
     await renderApp('/converter');
     await press('Ingredient: Flour');
     await enterText('Search ingredients', 'powdered');
@@ -67,7 +67,7 @@ describe('ingredients', () => {
     expect(screen.getByText('6,3 oz · 0,4 lb')).toBeOnTheScreen();
   });
 
-  test('the amount survives a visit to Temperature', async () => {
+  test('the amount is kept after switching to Temperature and back', async () => {
     await renderApp('/converter');
     await enterText('Amount', '2');
     await press('Temperature', 'radio');
