@@ -23,8 +23,6 @@ import { useFocusGate } from './useFocusGate';
 export type QueryScope = 'journal' | 'advisor' | 'backup' | 'photoFiles' | 'editor';
 export type ScopedQueryKey = [scope: QueryScope, ...parts: unknown[]];
 
-const PRELOAD_LIFETIME_MS = 1000;
-
 interface DatabaseQueryOptions {
   /** Keeps the last result on screen while a changed key loads, as for a search. */
   keepsPreviousData?: boolean;
@@ -95,7 +93,7 @@ export function useOffsetPagedQuery<Item>(
   });
 }
 
-/** Loads the first page of a list that is about to be shown. A failure is left to the list. */
+/** Loads and keeps the first page of a list before it is shown. A failure is left to the list. */
 export function preloadFirstPage<Item, Cursor>(
   queryClient: QueryClient,
   database: Database,
@@ -106,7 +104,7 @@ export function preloadFirstPage<Item, Cursor>(
     ...buildPagingOptions(database, loadPage),
     queryKey,
     pages: 1,
-    gcTime: PRELOAD_LIFETIME_MS,
+    gcTime: Infinity,
   });
 }
 

@@ -1,14 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { preloadLog } from '@/features/bakes/log/logQuery';
 import { RunningTimerStrip } from '@/features/timers/RunningTimerStrip';
+import { useDatabase } from '@/state/appContext';
 import { useColors } from '@/ui/useColors';
 
 import { NavigationBar, TAB_NAMES } from './NavigationBar';
 
 export function TabsLayout(): ReactNode {
   const { background } = useColors();
+  const queryClient = useQueryClient();
+  const database = useDatabase();
+
+  // This effect runs after the first tab's, so that tab's queries stay ahead in the queue.
+  useEffect(() => void preloadLog(queryClient, database), [database, queryClient]);
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     return (

@@ -20,7 +20,7 @@ export function useLogEntries(filter: BakeFilter): PagedQuery<LogEntry> {
   );
 }
 
-/** Loads the top of the unfiltered Log, so that it opens with a bake that was just saved. */
+/** Loads the top of the unfiltered Log, so that its rows are there when it opens. */
 export function preloadLog(queryClient: QueryClient, database: Database): Promise<void> {
   return preloadFirstPage<LogEntry, BakeCursor>(
     queryClient,
