@@ -9,7 +9,6 @@ function createSuffixes(...groups: [factor: number, suffixes: string[]][]): Unit
   return new Map(groups.flatMap(([factor, suffixes]) => suffixes.map((name) => [name, factor])));
 }
 
-const NO_SUFFIXES = createSuffixes();
 export const GRAM_SUFFIXES = createSuffixes(
   [1, ['g', 'gr', 'gram', 'grams']],
   [1000, ['kg', 'kilo', 'kilos']],

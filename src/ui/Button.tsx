@@ -40,8 +40,6 @@ interface BaseProps {
 interface ButtonProps extends BaseProps {
   icon?: IconSource;
   isBusy?: boolean;
-  /** Replaces `label` for a screen reader when several buttons share a label. */
-  accessibilityLabel?: string;
 }
 
 export function Button({
@@ -56,7 +54,6 @@ export function Button({
   return (
     <ButtonFrame
       {...props}
-      label={props.accessibilityLabel ?? props.label}
       variant={variant}
       isDisabled={props.isDisabled || isBusy}
       style={[fill ? styles.filledButton : styles.textButton, style]}
