@@ -66,7 +66,7 @@ describe('tokens', () => {
     expect(await httpClient.readTokens()).toEqual(OLD_TOKENS);
   });
 
-  test('a refresh does not bring back a session that ended during the request', async () => {
+  test('a refresh does not restore a session that ended during the request', async () => {
     const { httpClient } = await connectToLoopback(async () => {
       await httpClient.saveTokens(null);
       return [200, NEW_TOKENS];

@@ -1,5 +1,5 @@
 import { press, renderApp } from '@test/renderApp';
-import { suspendAppForMinutes, startQuickTimer } from '@test/timers';
+import { startQuickTimer, suspendAppForMinutes } from '@test/timers';
 import { screen } from 'expo-router/testing-library';
 
 test('an open sheet hides the screen from screen readers', async () => {

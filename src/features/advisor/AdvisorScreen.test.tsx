@@ -38,7 +38,7 @@ describe('asking', () => {
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Why do my cookies spread?');
   });
 
-  test('the advisor thinks until the reply arrives', async () => {
+  test('the thinking indicator shows until the reply arrives', async () => {
     await openAdvisor();
     await sendQuestion();
     expect(screen.getByText('Thinking it over…')).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe('history', () => {
     expect(await screen.findByText(CANNED_REPLIES.general)).toBeOnTheScreen();
   });
 
-  test('still shows thinking on a return before the reply', async () => {
+  test('shows the thinking indicator on a return before the reply', async () => {
     await openAdvisor();
     await sendQuestion();
     await press('Back');
@@ -172,7 +172,7 @@ describe('linked bake', () => {
     expect(screen.getByText('That bake has been deleted, so it isn’t linked.')).toBeOnTheScreen();
   });
 
-  test('a question outlives its bake', async () => {
+  test('a question is kept after its bake is deleted', async () => {
     const device = await openAdvisor({}, `/advisor?bakeId=${bake.id}`);
     await sendQuestion();
     await waitForReply();

@@ -34,7 +34,7 @@ describe('without the server', () => {
     expect(getSendButton()).toBeEnabled();
   });
 
-  test('a purchase that the server does not know yet is explained', async () => {
+  test('an unregistered purchase is explained', async () => {
     const device = await createTestDevice({ settings: { account: 'unreachable' } });
     const pendingPurchase = { receipt: 'dev-receipt:1', email: '' };
     await saveEntitlement(device.services.secureStore, UNREGISTERED_ENTITLEMENT, pendingPurchase);

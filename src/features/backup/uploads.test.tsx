@@ -176,7 +176,7 @@ describe('failures', () => {
     expect(device.uploadSpy).toHaveBeenCalledTimes(4);
   });
 
-  test('an upload cut short by a restart is sent again', async () => {
+  test('an upload interrupted by a restart is sent again', async () => {
     const device = await createBackupDevice([buildPhoto()]);
     device.uploadSpy.mockReturnValueOnce(new Promise(() => undefined));
     await launchApp(device, BAKE_URL);
@@ -184,7 +184,7 @@ describe('failures', () => {
     expect(screen.getByText('1 photo is backed up.')).toBeOnTheScreen();
   });
 
-  test('a photo that keeps failing does not hold back the others', async () => {
+  test('a photo that keeps failing does not block the others', async () => {
     const device = await createBackupDevice([buildPhoto('a'), buildPhoto('b')]);
     device.uploadSpy.mockImplementation(async (photoId) => {
       if (photoId === 'a') throw new ApiError('invalid_photo');
@@ -212,7 +212,7 @@ describe('failures', () => {
     expect(device.uploadSpy).toHaveBeenCalledTimes(1);
   });
 
-  test('Retry resumes the queue once the quota has room', async () => {
+  test('Retry resumes the queue once the quota has free space', async () => {
     const photos = [buildPhoto(), buildPhoto()];
     const device = await createBackupDevice(photos, { settings: { backup: 'full' } });
     await launchApp(device, '/profile');

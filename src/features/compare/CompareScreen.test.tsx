@@ -55,7 +55,7 @@ describe('differences', () => {
     expect(screen.getByLabelText(expectedSentence)).toBeOnTheScreen();
   });
 
-  test('a batch change is told apart from a formula change', async () => {
+  test('a batch change is distinguished from a formula change', async () => {
     await openCompare({ rating: 5 }, { grams: { Flour: 1000, Water: 760, Salt: 20 } });
 
     expect(screen.getByLabelText(/^Batch ×2: 2 ingredients scaled/)).toBeOnTheScreen();
@@ -198,7 +198,7 @@ describe('states', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  test('a bake deleted while Compare is open gives way to the default pair', async () => {
+  test('a bake deleted while Compare is open is replaced by the default pair', async () => {
     const bakes = buildBakes({ rating: 2 }, { rating: 5 }, { rating: 4 });
     await renderApp(`/compare?bakeId=${bakes[0].id}`, { recipes: [recipe], bakes });
 

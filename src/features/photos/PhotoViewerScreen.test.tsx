@@ -15,7 +15,7 @@ test('the viewer opens at the photo that was tapped', async () => {
   expect(screen.getByLabelText('Photo 2 of 3')).toBeOnTheScreen();
 });
 
-test('Next moves on, and is disabled at the last photo', async () => {
+test('Next shows the next photo, and is disabled at the last photo', async () => {
   await renderApp(`${VIEWER_URL}?index=1`, journal);
   await press('Next photo');
 

@@ -65,7 +65,7 @@ describe('the address', () => {
 });
 
 describe('the code', () => {
-  test('restores Pro for good', async () => {
+  test('restores Pro persistently', async () => {
     const device = await renderApp('/restore');
     await requestCode();
     await enterCode(RESTORE_CODE);

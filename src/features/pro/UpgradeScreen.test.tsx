@@ -61,7 +61,7 @@ describe('the offer', () => {
 });
 
 describe('the payment sheet', () => {
-  test('an invalid address is pointed out before the store is asked', async () => {
+  test('an invalid address is reported before the store is called', async () => {
     const device = await renderApp('/upgrade');
     const purchase = jest.spyOn(device.services.billing, 'purchase');
     await buyPro('baker@');

@@ -54,7 +54,7 @@ describe('the free limits', () => {
     expect(screen).toHavePathname('/bakes/new');
   });
 
-  test('saving the last free bake closes the way to the next', async () => {
+  test('saving the last free bake blocks the next one', async () => {
     await renderApp(`/bakes/new?recipeId=${recipe.id}`, buildJournal(1, 19));
     await press(/^4 of 5 stars/, 'radio');
     await press('Save bake');
@@ -62,7 +62,7 @@ describe('the free limits', () => {
     expect(screen).toHavePathname('/upgrade');
   });
 
-  test('deleting a bake makes room for another', async () => {
+  test('deleting a bake allows another', async () => {
     await renderApp('/log', fullJournal);
     await press(/^Country Loaf\. 3 of 5 stars/);
     await press('More actions');

@@ -1,7 +1,7 @@
 import { buildBake, buildRecipe, buildStage } from '@dev/sample/builders';
 import { press, renderApp, restartApp } from '@test/renderApp';
 import type { TestDevice } from '@test/testDevice';
-import { suspendAppForMinutes, listNotifications, pressTimerButton } from '@test/timers';
+import { listNotifications, pressTimerButton, suspendAppForMinutes } from '@test/timers';
 import { screen } from 'expo-router/testing-library';
 
 import { writeRecipes } from '@/db/recipes';

@@ -2,7 +2,7 @@ import { buildRecipe } from '@dev/sample/builders';
 import { advanceTime, flushUpdates, press, renderApp, restartApp } from '@test/renderApp';
 import { isWriteStatement } from '@test/sqlConnection';
 import type { TestDeviceOptions } from '@test/testDevice';
-import { suspendAppForMinutes, startQuickTimer } from '@test/timers';
+import { startQuickTimer, suspendAppForMinutes } from '@test/timers';
 import * as Haptics from 'expo-haptics';
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';

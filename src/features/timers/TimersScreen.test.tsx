@@ -4,10 +4,10 @@ import { advanceTime, enterText, launchApp, press, renderApp, restartApp } from 
 import { isWriteStatement } from '@test/sqlConnection';
 import { createTestDevice } from '@test/testDevice';
 import {
-  suspendAppForMinutes,
   listNotifications,
   pressTimerButton,
   startQuickTimer,
+  suspendAppForMinutes,
 } from '@test/timers';
 import { screen } from 'expo-router/testing-library';
 
@@ -136,7 +136,7 @@ describe('pause and cancel', () => {
     expect(listCountdowns()).toEqual(['7:00']);
   });
 
-  test('Undo brings back a cancelled timer with no time lost', async () => {
+  test('Undo restores a cancelled timer with no time lost', async () => {
     const device = await renderApp('/timers');
     await startQuickTimer(30);
     await suspendAppForMinutes(device, 12);

@@ -3,10 +3,10 @@ import { enterText, flushUpdates, launchApp, press, renderApp, restartApp } from
 import { isWriteStatement } from '@test/sqlConnection';
 import type { TestDevice } from '@test/testDevice';
 import {
-  suspendAppForMinutes,
   listNotifications,
   pressTimerButton,
   startQuickTimer,
+  suspendAppForMinutes,
 } from '@test/timers';
 import { act, screen } from 'expo-router/testing-library';
 

@@ -54,7 +54,7 @@ test('what was baked has the changes applied', async () => {
   expect(screen.queryByLabelText(/^Salt, /)).not.toBeOnTheScreen();
 });
 
-test('a bake outlives its recipe and says that it was deleted', async () => {
+test('a bake of a deleted recipe says that the recipe was deleted', async () => {
   await openDetail({ recipes: [] });
 
   expect(screen.getByText(/The recipe was deleted/)).toBeOnTheScreen();

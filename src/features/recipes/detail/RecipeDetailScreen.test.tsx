@@ -117,7 +117,7 @@ describe('deleting', () => {
     expect(await findBake(database, bakes[0].id)).toEqual({ ...bakes[0], recipeId: null });
   });
 
-  test('the logs can go with the recipe', async () => {
+  test('the logs can be deleted with the recipe', async () => {
     const { database } = await openDeletionDialog();
 
     await press('Delete the logs too');

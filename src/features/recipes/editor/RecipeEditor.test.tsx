@@ -132,7 +132,7 @@ describe('suggested types', () => {
     expect(screen.getByLabelText('Options for Flour for dusting: No tag')).toBeOnTheScreen();
   });
 
-  test('a chosen flour flag stands when the name changes', async () => {
+  test('a chosen flour flag is kept when the name changes', async () => {
     const device = await startValidRecipe();
     await press('Options for Flour: Flour');
     await press('Counts as flour', 'switch');
@@ -154,7 +154,7 @@ describe('suggested types', () => {
     expect((await saveAndReadRecipe(device)).ingredients[1].role).toBe('water');
   });
 
-  test('a chosen stage kind stands when the name changes', async () => {
+  test('a chosen stage kind is kept when the name changes', async () => {
     const device = await startValidRecipe();
     await enterText('Stage 1, name', 'Overnight');
     await enterText('Stage 1, hours', '12');
