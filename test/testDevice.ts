@@ -24,6 +24,8 @@ import { createTestSqlConnection } from './sqlConnection';
 export interface TestDeviceOptions {
   recipes?: Recipe[];
   bakes?: Bake[];
+  /** The contents of a SQLite file to start from. */
+  databaseFile?: Buffer;
   isPro?: boolean;
   settings?: Partial<StandInSettings>;
   locale?: Partial<LocaleConventions>;
@@ -48,7 +50,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   const { recipes = [], bakes = [] } = options;
   jest.useFakeTimers();
   const settings = parseStandInSettings(options.settings ?? {});
-  const connection = createTestSqlConnection();
+  const connection = createTestSqlConnection(options.databaseFile);
   const services = {
     openSqlConnection: async () => connection,
     openSystemSettings: jest.fn(async () => undefined),
