@@ -6,9 +6,13 @@ import type { LocaleConventions } from '@/lib/format';
 
 export const useSettingsStore = create<Settings>(() => ({ theme: 'system', tempUnit: 'C' }));
 
-export async function loadSettings(database: Database, locale: LocaleConventions): Promise<void> {
+export function applyDefaultSettings(locale: LocaleConventions): void {
+  useSettingsStore.setState({ theme: 'system', tempUnit: locale.tempUnit });
+}
+
+export async function loadStoredSettings(database: Database): Promise<void> {
   const storedSettings = await findSettings(database);
-  useSettingsStore.setState(storedSettings ?? { theme: 'system', tempUnit: locale.tempUnit });
+  if (storedSettings) useSettingsStore.setState(storedSettings);
 }
 
 export async function updateSettings(

@@ -4,7 +4,7 @@ import { createFormatter } from '@/lib/format';
 import type { AppContextValue } from './appContext';
 import { loadEntitlement } from './entitlement';
 import type { Services } from './services';
-import { loadSettings } from './settings';
+import { applyDefaultSettings, loadStoredSettings } from './settings';
 
 export interface Startup {
   /** Its database holds each query until `journalOpening` resolves. */
@@ -15,6 +15,7 @@ export interface Startup {
 
 /** Starts opening the journal without waiting, so that the first screen renders meanwhile. */
 export function startApp(services: Services): Startup {
+  applyDefaultSettings(services.locale);
   const journalOpening = openJournal(services);
   return {
     context: {
@@ -29,6 +30,6 @@ export function startApp(services: Services): Startup {
 
 async function openJournal(services: Services): Promise<Database> {
   const database = await openDatabase(await services.openSqlConnection());
-  await loadSettings(database, services.locale);
+  await loadStoredSettings(database);
   return database;
 }
