@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { dismissNotice, useNoticeStore } from '@/state/notice';
-import { durations, radii, sizes, spacing, textStyles } from '@/theme';
+import { borderWidths, durations, radii, sizes, spacing, textStyles } from '@/theme';
 
 import { AppText } from './AppText';
 import { FORM_TOOLBAR_CLEARANCE } from './FormBody';
 import { useAnnouncement } from './useAnnouncement';
+import { useColors } from './useColors';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 // Clears the tab bar and a PageFooter.
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 84;
 
 export function NoticeSnackbar(): ReactNode {
   const { notice, sequenceNumber } = useNoticeStore();
+  const colors = useColors();
   const keyboardHeight = useKeyboardHeight();
   if (!notice) return null;
 
@@ -44,7 +46,7 @@ export function NoticeSnackbar(): ReactNode {
           }
         }
         wrapperStyle={wrapperStyle}
-        style={styles.snackbar}
+        style={[styles.snackbar, { borderColor: colors.fieldOutline }]}
       >
         <NoticeMessage message={notice.message} />
       </Snackbar>
@@ -58,6 +60,10 @@ function NoticeMessage({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: spacing.screen, borderRadius: radii.control },
+  snackbar: {
+    marginHorizontal: spacing.screen,
+    borderRadius: radii.control,
+    borderWidth: borderWidths.thin,
+  },
   action: { minHeight: sizes.touchTarget },
 });

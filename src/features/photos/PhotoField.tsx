@@ -36,6 +36,8 @@ export function PhotoField({ photos, category, attachments }: PhotoFieldProps): 
 
   return (
     <>
+      {/* Above the tiles, since the space below them can be off screen. */}
+      {problem && <ProblemBanner problem={problem} />}
       <View style={[layout.wrappingRow, styles.tiles]}>
         {photos.map((photo, index) => (
           <View key={photo.id}>
@@ -80,7 +82,6 @@ export function PhotoField({ photos, category, attachments }: PhotoFieldProps): 
           </AppText>
         )}
       </View>
-      {problem && <ProblemBanner problem={problem} />}
       {isCameraOpen && (
         <CameraCapture
           onCapture={(sourceUri) => {
