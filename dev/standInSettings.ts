@@ -12,6 +12,7 @@ export const STAND_IN_OPTIONS = {
   library: ['granted', 'denied'],
   notifications: ['granted', 'denied'],
   disk: ['free', 'full'],
+  database: ['ok', 'unreadable', 'newer'],
 } as const;
 
 export type StandInName = keyof typeof STAND_IN_OPTIONS;

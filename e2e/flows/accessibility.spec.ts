@@ -62,8 +62,7 @@ test('every control has a role, a label and a 44 pt target at 320 pt', async ({ 
   await openApp(page, '/?journal=sample&pro=on&server=fake');
 
   for (const path of PATHS) {
-    await page.goto(path);
-    await page.getByRole('button').nth(1).waitFor();
+    await openApp(page, path);
     await page.waitForLoadState('networkidle');
     expect.soft(await listControlFaults(page), path).toEqual([]);
   }

@@ -14,6 +14,7 @@ interface CaptureOptions {
 
 /** Saves screenshots/<name>.<width>.<scheme>.png at both widths, light and dark. */
 export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {
+  await page.waitForLoadState('networkidle');
   for (const { width, height } of VIEWPORTS) {
     await page.setViewportSize({ width, height: options.height ?? height });
     for (const colorScheme of ['dark', 'light'] as const) {
