@@ -13,7 +13,7 @@ import { describeBatch } from './changeText';
 import { Highlight } from './Highlight';
 import { buildHydrationDisplay, buildRowDisplay } from './rowDisplay';
 import type { TableProps } from './sides';
-import { ComparedValueRow, DisclosureRow, TableHeader } from './TableRows';
+import { ComparedValueRow, UnchangedRowsToggle, TableHeader } from './TableRows';
 
 export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
   const formatter = useFormatter();
@@ -45,11 +45,11 @@ export function IngredientTable({ comparison, labels }: TableProps): ReactNode {
       )}
       {scaledRows.map(renderRow)}
       {unchangedRows.length > 0 && (
-        <DisclosureRow
-          label={t('compare.table.unchangedCount', { count: unchangedRows.length })}
+        <UnchangedRowsToggle
+          count={unchangedRows.length}
           tableTitle={title}
           isExpanded={isExpanded}
-          onToggle={() => setIsExpanded(!isExpanded)}
+          onChange={setIsExpanded}
         />
       )}
       {isExpanded && unchangedRows.map(renderRow)}

@@ -8,7 +8,7 @@ import { RowCard } from '@/ui/Card';
 import { buildRowDisplay } from './rowDisplay';
 import type { TableProps } from './sides';
 import { StageTimeline } from './StageTimeline';
-import { ComparedValueRow, DisclosureRow, TableHeader } from './TableRows';
+import { ComparedValueRow, UnchangedRowsToggle, TableHeader } from './TableRows';
 
 /** The oven temperature and the stages. */
 export function ProcessTable(props: TableProps & { values: BakePair<BakeValues> }): ReactNode {
@@ -36,11 +36,11 @@ export function ProcessTable(props: TableProps & { values: BakePair<BakeValues> 
         <StageTimeline changedRows={stageRows.filter(isChange)} labels={labels} values={values} />
       )}
       {unchangedRows.length > 0 && (
-        <DisclosureRow
-          label={t('compare.table.unchangedCount', { count: unchangedRows.length })}
+        <UnchangedRowsToggle
+          count={unchangedRows.length}
           tableTitle={title}
           isExpanded={isExpanded}
-          onToggle={() => setIsExpanded(!isExpanded)}
+          onChange={setIsExpanded}
         />
       )}
       {isExpanded && unchangedRows.map(renderRow)}

@@ -91,19 +91,24 @@ export function ComparedValueRow({ row, labels, index = 0 }: ComparedValueRowPro
   );
 }
 
-interface DisclosureRowProps {
-  label: string;
+interface UnchangedRowsToggleProps {
+  count: number;
   tableTitle: string;
   isExpanded: boolean;
-  onToggle: () => void;
+  onChange: (isExpanded: boolean) => void;
 }
 
-export function DisclosureRow({ label, isExpanded, ...props }: DisclosureRowProps): ReactNode {
+export function UnchangedRowsToggle({
+  count,
+  isExpanded,
+  ...props
+}: UnchangedRowsToggleProps): ReactNode {
+  const label = t('compare.table.unchangedCount', { count });
   return (
     <Touchable
       accessibilityLabel={`${props.tableTitle}: ${label}`}
       aria-expanded={isExpanded}
-      onPress={props.onToggle}
+      onPress={() => props.onChange(!isExpanded)}
     >
       <Row>
         <AppText variant="small" color="onSurfaceVariant" style={layout.grow}>

@@ -23,7 +23,7 @@ interface EditorSessionOptions<Values extends FieldValues, Output> {
   /** Writes the record. The draft is deleted in the same transaction. */
   write: (transaction: SqlExecutor, output: Output) => Promise<void>;
   /** Navigates away. */
-  onSaved: (output: Output) => void;
+  onSaved: (output: Output) => void | Promise<void>;
   onDiscarded?: () => void;
 }
 
@@ -104,7 +104,8 @@ export function useEditorSession<Values extends FieldValues, Output>(
     phaseRef.current = 'closed';
     reloadScope(queryClient, 'journal');
     playSuccessHaptic();
-    options.onSaved(output);
+    // Awaited, so that the form does not render its submitted state just before it closes.
+    await options.onSaved(output);
   }
 
   function submit(): void {
