@@ -14,7 +14,9 @@ interface CaptureOptions {
 
 /** Saves screenshots/<name>.<width>.<scheme>.png at both widths, light and dark. */
 export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {
-  await page.waitForLoadState('networkidle');
+  // The loading indicator appears after a short delay.
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.getByLabel('Loading', { exact: true }).first().waitFor({ state: 'hidden' });
   for (const { width, height } of VIEWPORTS) {
     await page.setViewportSize({ width, height: options.height ?? height });
     for (const colorScheme of ['dark', 'light'] as const) {
