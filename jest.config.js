@@ -26,6 +26,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, so a worker is restarted before its heap fills.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,
