@@ -1,15 +1,14 @@
-import type { PhotoSize, PhotoStorage } from '@/services/photoStorage';
+import { computeResizeFactor, type PhotoSize, type PhotoStorage } from '@/services/photoStorage';
 
 import { assertDiskHasSpace } from '../fakes/photoStorage';
 import type { StandInSettings } from '../standInSettings';
 
 const CACHE_NAME = 'photos';
-const MAX_EDGE_PIXELS: Record<PhotoSize, number> = { full: 2048, thumbnail: 480 };
 const PHOTO_SIZES: PhotoSize[] = ['full', 'thumbnail'];
 
 async function encodeJpeg(source: Blob, size: PhotoSize): Promise<Blob> {
   const bitmap = await createImageBitmap(source);
-  const scale = Math.min(1, MAX_EDGE_PIXELS[size] / Math.max(bitmap.width, bitmap.height));
+  const scale = computeResizeFactor(bitmap, size);
   const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   return canvas.convertToBlob({ type: 'image/jpeg' });

@@ -1,5 +1,15 @@
 export type PhotoSize = 'full' | 'thumbnail';
 
+const MAX_EDGE_PIXELS: Record<PhotoSize, number> = { full: 2048, thumbnail: 480 };
+
+/** Returns the factor that fits `image` within `size`. An image is never enlarged. */
+export function computeResizeFactor(
+  image: { width: number; height: number },
+  size: PhotoSize,
+): number {
+  return Math.min(1, MAX_EDGE_PIXELS[size] / Math.max(image.width, image.height));
+}
+
 /** Photo files, addressed by `Photo.localUri`. Each photo is a JPEG and its thumbnail. */
 export interface PhotoStorage {
   /** Re-encodes a camera or library image as an upright JPEG with no metadata, and stores it. */

@@ -31,8 +31,12 @@ export const useEntitlementStore = create<EntitlementState>(() => ({
   failedOperation: null,
 }));
 
+export function selectIsPro(state: { entitlement: Entitlement | null }): boolean {
+  return state.entitlement?.isPro ?? false;
+}
+
 export function useIsPro(): boolean {
-  return useEntitlementStore((state) => state.entitlement?.isPro ?? false);
+  return useEntitlementStore(selectIsPro);
 }
 
 /** The server account that this device holds tokens for, or null. */

@@ -33,7 +33,7 @@ export function createQueryClient(): QueryClient {
   notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
   return new QueryClient({
     defaultOptions: {
-      // SQLite is the one source of truth: a result is cached only while a screen shows it.
+      // SQLite is the one source of truth: unless preloaded, a result lasts only while it is in use.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n';
+import { isChange } from '@/lib/compare';
 import { spacing } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
@@ -52,7 +53,7 @@ interface ComparedValueRowProps {
 }
 
 export function ComparedValueRow({ row, labels, index = 0 }: ComparedValueRowProps): ReactNode {
-  const isHighlighted = row.status !== 'unchanged' && row.status !== 'scaled';
+  const isHighlighted = isChange(row);
   const hasLongName = row.name.length > MAX_INLINE_NAME_LENGTH;
   const name = (
     <AppText variant={isHighlighted ? 'bodyStrong' : 'body'} style={styles.nameText}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { countRecords } from '@/db/totals';
 import { canCreateRecord, type RecordKind, type UpgradeReason } from '@/lib/tier';
-import { useEntitlementStore, useIsPro } from '@/state/entitlement';
+import { selectIsPro, useEntitlementStore, useIsPro } from '@/state/entitlement';
 import { useDatabaseQuery } from '@/state/queries';
 import { QueryPage } from '@/ui/QueryPage';
 
@@ -14,7 +14,7 @@ export function CreationGate(props: { kind: RecordKind; children: ReactNode }): 
   const { kind, children } = props;
   // The 'editor' scope is never reloaded, so the decision holds while the form is open.
   const isAllowedQuery = useDatabaseQuery(['editor', 'canCreate', kind], async (database) => {
-    const isPro = useEntitlementStore.getState().entitlement?.isPro ?? false;
+    const isPro = selectIsPro(useEntitlementStore.getState());
     return canCreateRecord(kind, (await countRecords(database))[kind], isPro);
   });
   return (

@@ -4,7 +4,7 @@ import type { BakeComparison, Change, ComparisonRow, MeasuredRow } from './types
 const UNMEASURED_CHANGE_SIZE = 0.05;
 const DEGREES_PER_WHOLE = { C: 100, F: 180 };
 
-export function isChange(row: ComparisonRow): boolean {
+export function isChange(row: Pick<ComparisonRow, 'status'>): boolean {
   return row.status !== 'unchanged' && row.status !== 'scaled';
 }
 

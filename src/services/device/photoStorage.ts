@@ -6,9 +6,8 @@ import {
   type ImageRef,
 } from 'expo-image-manipulator';
 
-import type { PhotoSize, PhotoStorage } from '../photoStorage';
+import { computeResizeFactor, type PhotoSize, type PhotoStorage } from '../photoStorage';
 
-const MAX_EDGE_PIXELS: Record<PhotoSize, number> = { full: 2048, thumbnail: 480 };
 const JPEG_QUALITY = 0.82;
 
 function getPhotoFile(localUri: string, size: PhotoSize): File {
@@ -36,7 +35,7 @@ async function encodeJpeg(sourceUri: string, localUri: string, size: PhotoSize):
   const source = await renderImage(ImageManipulator.manipulate(sourceUri));
   let resized: ImageRef | undefined;
   try {
-    const scale = Math.min(1, MAX_EDGE_PIXELS[size] / Math.max(source.width, source.height));
+    const scale = computeResizeFactor(source, size);
     const width = Math.max(1, Math.round(source.width * scale));
     resized = await renderImage(ImageManipulator.manipulate(source).resize({ width }));
     const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
